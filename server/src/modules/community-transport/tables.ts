@@ -1,0 +1,45 @@
+import type { Generated, Selectable } from 'kysely';
+import type { BookingStatus } from './rules.js';
+
+export interface BookingPlace {
+  label: string;
+  lat: number;
+  lon: number;
+}
+
+export interface CommunityTransportTables {
+  profiles: {
+    userId: string;
+    name: string;
+    phone: string;
+    homeAddress: string;
+    workAddress: string;
+    mobilityNeeds: string | null;
+  };
+  /** `userId`, `pickup` and `dropoff` are null once the account has been deleted. */
+  bookings: {
+    id: string;
+    userId: string | null;
+    date: string;
+    outboundTime: string;
+    returnTime: string | null;
+    pickup: BookingPlace | null;
+    dropoff: BookingPlace | null;
+    passengers: number;
+    status: BookingStatus;
+    /** Incremented by every status change. */
+    version: Generated<number>;
+    createdAt: Date;
+  };
+  bookingStatusChanges: {
+    id: Generated<number>;
+    bookingId: string;
+    status: BookingStatus;
+    note: string | null;
+    /** Null when the traveller made the change. */
+    officerEmail: string | null;
+    changedAt: Date;
+  };
+}
+
+export type BookingRow = Selectable<CommunityTransportTables['bookings']>;
