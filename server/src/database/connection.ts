@@ -1,0 +1,69 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { StartupError } from '../config.js';
+import type { Logger } from '../logger.js';
+import type { Tables } from './tables.js';
+
+/** A connection pool or a transaction. Identifiers are camelCase here and snake_case in PostgreSQL. */
+export type Database = Kysely<Tables>;
+
+export const CONNECTION_TIMEOUT_MS = 5000;
+
+// By default pg converts a DATE to midnight in the process's time zone. Keep it as YYYY-MM-DD text.
+pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // An unhandled 'error' event ends the process. Idle clients emit it on the pool, checked-out clients on themselves.
+  pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection closed'));
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export async function pingDatabase(database: Database): Promise<void> {
+  await sql`select 1`.execute(database);
+}
+
+export function isConnectionError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const code = 'code' in error ? String(error.code) : '';
+  // SQLSTATE class 08 is "connection exception", 57P is "operator intervention" and 53300 is "too many connections".
+  const isConnectionCode = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/.test(code);
+  return isConnectionCode || /^Connection terminated|trying to connect|is not queryable/.test(error.message);
+}
+
+/** Converts a failure to connect into one line that says what to set. */
+export function createConnectionError(error: unknown, databaseUrl: string): StartupError {
+  const { host, pathname } = new URL(databaseUrl);
+  if (isConnectionError(error)) {
+    return new StartupError(`PostgreSQL is unreachable at ${host}. Start it, or set DATABASE_URL to its address.`);
+  }
+  const reason = error instanceof Error ? error.message : String(error);
+  return new StartupError(
+    `PostgreSQL at ${host} refused the login to "${pathname.slice(1)}" (${reason}). ` +
+      'Set DATABASE_URL to postgres://user:password@host:port/database.',
+  );
+}
+
+/** Creates a pool and checks that it can connect. */
+export async function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<{ pool: pg.Pool; database: Database }> {
+  const pool = createPool(databaseUrl, logger);
+  const database = createDatabase(pool);
+  try {
+    await pingDatabase(database);
+  } catch (error) {
+    await database.destroy();
+    throw createConnectionError(error, databaseUrl);
+  }
+  return { pool, database };
+}

@@ -1,0 +1,48 @@
+import type { Database } from '../../database/connection.js';
+import type { FeedPostRow } from './tables.js';
+
+const LATEST_POST_COUNT = 50;
+
+/** The latest posts, and every older notice that has not ended, newest first. */
+export function listVisiblePostRows(database: Database, now: Date): Promise<FeedPostRow[]> {
+  const publishedPosts = database.selectFrom('feedPosts').where('withdrawnAt', 'is', null).where('postedAt', '<=', now);
+  const latestPostIds = publishedPosts.select('id').orderBy('postedAt', 'desc').limit(LATEST_POST_COUNT);
+
+  return publishedPosts
+    .selectAll()
+    .where(({ eb, and, or, fn }) => {
+      const isNotice = or([
+        eb(fn('cardinality', ['routeNumbers']), '>', 0),
+        eb(fn('cardinality', ['stopIds']), '>', 0),
+      ]);
+      const hasNotEnded = or([eb('endsAt', 'is', null), eb('endsAt', '>', now)]);
+      return or([eb('id', 'in', latestPostIds), and([isNotice, hasNotEnded])]);
+    })
+    .orderBy('postedAt', 'desc')
+    .orderBy('id')
+    .execute();
+}
+
+/** Inserts or replaces a post. A replaced post keeps its withdrawal, and its time unless `postedAt` is given. */
+export function upsertPostRow(
+  database: Database,
+  post: Omit<FeedPostRow, 'postedAt' | 'withdrawnAt'> & { postedAt: Date | undefined },
+  now: Date,
+): Promise<FeedPostRow> {
+  return database
+    .insertInto('feedPosts')
+    .values({ ...post, postedAt: post.postedAt ?? now })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(post))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns whether the post exists. */
+export async function markPostWithdrawn(database: Database, id: string, now: Date): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('feedPosts')
+    .set({ withdrawnAt: now })
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { pingDatabase } from '../../database/connection.js';
+import { defineRoute } from '../../http/route.js';
+
+const getLiveness = defineRoute({
+  method: 'get',
+  path: '/health/live',
+  operationId: 'getLiveness',
+  summary: 'Succeeds while the process is running',
+  access: 'public',
+  response: z.object({ status: z.string() }),
+  handler: () => ({ status: 'live' }),
+});
+
+const getReadiness = defineRoute({
+  method: 'get',
+  path: '/health/ready',
+  operationId: 'getReadiness',
+  summary: 'Succeeds once a region is loaded; reports whether PostgreSQL is reachable',
+  access: 'public',
+  response: z.object({ status: z.string(), regionVersion: z.string(), isDatabaseReachable: z.boolean() }),
+  handler: async ({ context }) => {
+    const regionVersion = context.regionStore.getRegion().version;
+    // Replicas share one database and plan from memory, so its outage must not take them all out of rotation.
+    const isDatabaseReachable = await pingDatabase(context.database).then(
+      () => true,
+      () => false,
+    );
+    return { status: isDatabaseReachable ? 'ready' : 'degraded', regionVersion, isDatabaseReachable };
+  },
+});
+
+export const healthRoutes = [getLiveness, getReadiness];
