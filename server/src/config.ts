@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** A failure that the operator can fix. Entry points print its message without a stack trace. */
-export class StartupError extends Error {}
+export class OperatorError extends Error {}
 
 const requireUrl = (protocol: RegExp, example: string) =>
   z.url({
@@ -49,5 +49,5 @@ export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
 function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: NodeJS.ProcessEnv): z.output<Schema> {
   const result = schema.safeParse(environment);
   if (result.success) return result.data;
-  throw new StartupError(result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`).join('\n'));
+  throw new OperatorError(result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`).join('\n'));
 }

@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import { StartupError } from '../config.js';
+import { OperatorError } from '../config.js';
 import type { Logger } from '../logger.js';
 import type { Tables } from './tables.js';
 
@@ -40,13 +40,13 @@ export function isConnectionError(error: unknown): boolean {
 }
 
 /** Converts a failure to connect into one line that says what to set. */
-export function createConnectionError(error: unknown, databaseUrl: string): StartupError {
+export function createConnectionError(error: unknown, databaseUrl: string): OperatorError {
   const { host, pathname } = new URL(databaseUrl);
   if (isConnectionError(error)) {
-    return new StartupError(`PostgreSQL is unreachable at ${host}. Start it, or set DATABASE_URL to its address.`);
+    return new OperatorError(`PostgreSQL is unreachable at ${host}. Start it, or set DATABASE_URL to its address.`);
   }
   const reason = error instanceof Error ? error.message : String(error);
-  return new StartupError(
+  return new OperatorError(
     `PostgreSQL at ${host} refused the login to "${pathname.slice(1)}" (${reason}). ` +
       'Set DATABASE_URL to postgres://user:password@host:port/database.',
   );

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { Migrator, type Migration } from 'kysely';
-import { StartupError } from '../config.js';
+import { OperatorError } from '../config.js';
 import type { Database } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = new URL('../../migrations/', import.meta.url);
@@ -16,7 +16,7 @@ export async function assertNoPendingMigrations(database: Database): Promise<voi
   const migrations = await createMigrator(database).getMigrations();
   const pendingNames = migrations.filter((migration) => !migration.executedAt).map((migration) => migration.name);
   if (pendingNames.length > 0) {
-    throw new StartupError(`Pending migrations: ${pendingNames.join(', ')}. Run the "migrate" command.`);
+    throw new OperatorError(`Pending migrations: ${pendingNames.join(', ')}. Run the "migrate" command.`);
   }
 }
 
