@@ -41,6 +41,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       attempt_count integer not null default 0,
       next_attempt_at timestamptz not null
     );
-    create index on mail_outbox (user_id, id);
+    create index on mail_outbox (user_id);
   `.execute(database);
 }

@@ -1,3 +1,6 @@
 import type { Job } from './jobs.js';
+import { authJobs } from './modules/auth/jobs.js';
+import { mailJobs } from './modules/mail/jobs.js';
+import { reportJobs } from './modules/reports/jobs.js';
 
-export const scheduledJobs: Job[] = [];
+export const scheduledJobs: Job[] = [...authJobs, ...mailJobs, ...reportJobs];

@@ -1,5 +1,7 @@
 import type { Generated } from 'kysely';
-import type { CodePurpose } from './rules.js';
+
+/** A code is accepted only for the purpose that it was sent for. */
+export type CodePurpose = 'sign-in' | 'officer-sign-in' | 'account-deletion';
 
 export interface AuthTables {
   users: { id: Generated<string>; email: string; createdAt: Date };

@@ -1,12 +1,3 @@
-export const REPORT_RULES = {
-  minDescriptionLength: 10,
-  maxDescriptionLength: 500,
-  minPhotoCount: 1,
-  maxPhotoCount: 3,
-  maxPhotoBytes: 5 * 1024 * 1024,
-  maxPhotoEdgePx: 2048,
-} as const;
-
 export const REPORT_CATEGORIES = ['vandalism', 'shelter', 'sign', 'lighting', 'timetableCase', 'other'] as const;
 
 export type ReportCategory = (typeof REPORT_CATEGORIES)[number];
