@@ -6,3 +6,15 @@ export class RegionFileError extends Error {
     super(`${fileName}${rowNumber === undefined ? '' : ` row ${rowNumber}`}: ${reason}`);
   }
 }
+
+const MAX_QUOTED_LENGTH = 80;
+
+/** Quotes a value for a message, escaping control characters and truncating long text. */
+export function quoteValue(value: string): string {
+  const isTooLong = value.length > MAX_QUOTED_LENGTH;
+  return JSON.stringify(isTooLong ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value);
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,9 @@
+/** Returns the value of `key`, after storing the result of `createValue` if there is none. */
+export function getOrInsert<Key, Value>(map: Map<Key, Value>, key: Key, createValue: () => Value): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue();
+    map.set(key, value);
+  }
+  return value;
+}
