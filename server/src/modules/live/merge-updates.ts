@@ -1,0 +1,25 @@
+import type { ServiceDate } from '../../routing/transit/calendar.js';
+import type { LiveTrip, LiveUpdates } from '../../routing/transit/live-updates.js';
+import type { MatchedTrip } from './apply-message.js';
+import { DEPARTURE_RULES } from './rules.js';
+
+export interface MergedUpdates {
+  liveUpdates: LiveUpdates;
+  /** Epoch seconds after which the oldest included update is stale. */
+  validUntil: number;
+}
+
+export function getExpiryTime(trip: MatchedTrip): number {
+  return trip.observedAt + DEPARTURE_RULES.maxLiveAgeSeconds;
+}
+
+/** Drops updates that are stale at `now`, in epoch seconds. Where sources report the same trip, the newest wins. */
+export function mergeUpdates(trips: MatchedTrip[], now: number): MergedUpdates {
+  const freshTrips = trips.filter((trip) => now <= getExpiryTime(trip)).sort((a, b) => a.observedAt - b.observedAt);
+  const liveUpdates = new Map<ServiceDate, Map<number, LiveTrip>>();
+  for (const { serviceDate, tripIndex, liveTrip } of freshTrips) {
+    const tripsOfDate = liveUpdates.get(serviceDate) ?? new Map<number, LiveTrip>();
+    liveUpdates.set(serviceDate, tripsOfDate.set(tripIndex, liveTrip));
+  }
+  return { liveUpdates, validUntil: freshTrips.length > 0 ? getExpiryTime(freshTrips[0]) : Infinity };
+}

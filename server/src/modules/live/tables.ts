@@ -1,0 +1,11 @@
+import type { Generated } from 'kysely';
+
+export interface LiveTables {
+  liveSources: {
+    apiKeyName: string;
+    feed: string;
+    message: Buffer;
+    generatedAt: Date;
+    revision: Generated<number>;
+  };
+}
