@@ -7,7 +7,7 @@ export type LiveStopStatus = 'scheduled' | 'live' | 'skipped';
 export interface LiveTrip {
   isCancelled: boolean;
   stopStatuses: LiveStopStatus[];
-  /** Seconds from the service date's origin: the expected time where there is one, else the scheduled time. */
+  /** Seconds from the service date's origin, never decreasing: expected where live, otherwise scheduled. */
   arrivalTimes: Int32Array;
   departureTimes: Int32Array;
 }

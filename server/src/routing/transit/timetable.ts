@@ -124,3 +124,10 @@ export function getDepartureTime(timetable: Timetable, trip: Trip, position: num
 export function getHeadsign(timetable: Timetable, trip: Trip, position: number): string {
   return timetable.patterns[trip.patternIndex].stopHeadsigns?.[position] || trip.headsign;
 }
+
+/** Returns the indexes of the stops that any route calls at, or any route of `mode`. */
+export function listServedStops({ patterns, routes }: Timetable, mode?: TimetableRoute['mode']): Set<number> {
+  return new Set(
+    patterns.flatMap((pattern) => (!mode || routes[pattern.routeIndex].mode === mode ? pattern.stopIndexes : [])),
+  );
+}

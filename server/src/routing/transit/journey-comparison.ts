@@ -1,0 +1,67 @@
+import type { Journey } from './journey.js';
+import { computeWalkSeconds, WALK_RELUCTANCE, type Mobility } from './routing-rules.js';
+
+/** A passenger takes one more vehicle only to save at least this much time. */
+const BOARDING_COST_SECONDS = 240;
+/** Leaving later or arriving earlier than needed is worth less than the reverse costs: the passenger may have no use for it. */
+const TIME_GAIN_WEIGHT = 0.25;
+
+/** The inconvenience of a journey apart from its duration, in seconds. */
+export function computeEffortSeconds(
+  { rideCount, walkM }: Pick<Journey, 'rideCount' | 'walkM'>,
+  mobility: Mobility,
+): number {
+  return rideCount * BOARDING_COST_SECONDS + (walkM / mobility.walkingSpeedMps) * WALK_RELUCTANCE;
+}
+
+/**
+ * Returns by how many seconds someone offered `journey` would be better off with `alternative`. It is positive whenever
+ * `alternative` is at least as good on departure, arrival, changes and walking, and better on one. Being positive is
+ * transitive, so the journeys that it eliminates do not depend on the order of comparison.
+ */
+function computeAdvantageSeconds(alternative: Journey, journey: Journey, mobility: Mobility): number {
+  const weighGain = (seconds: number) => (seconds > 0 ? seconds * TIME_GAIN_WEIGHT : seconds);
+  return (
+    weighGain(alternative.departureTime - journey.departureTime) +
+    weighGain(journey.arrivalTime - alternative.arrivalTime) +
+    (computeEffortSeconds(journey, mobility) - computeEffortSeconds(alternative, mobility))
+  );
+}
+
+function areEquivalent(a: Journey, b: Journey): boolean {
+  return (
+    a.departureTime === b.departureTime &&
+    a.arrivalTime === b.arrivalTime &&
+    a.rideCount === b.rideCount &&
+    a.walkM === b.walkM
+  );
+}
+
+/**
+ * Removes duplicates, and each journey that another is preferable to. A journey that `meetsRequest` is only compared
+ * with others that do: a better bus that has already left is no alternative.
+ */
+export function selectUsefulJourneys(
+  journeys: Journey[],
+  mobility: Mobility,
+  meetsRequest: (journey: Journey) => boolean,
+): Journey[] {
+  return journeys.filter((journey, index) =>
+    journeys.every((alternative, alternativeIndex) => {
+      if (meetsRequest(journey) && !meetsRequest(alternative)) return true;
+      if (areEquivalent(alternative, journey)) return alternativeIndex >= index;
+      return computeAdvantageSeconds(alternative, journey, mobility) <= 0;
+    }),
+  );
+}
+
+/** Returns the cost, in seconds, of a journey that can start at any time. */
+export function computeWalkingCostSeconds(distanceM: number, mobility: Mobility): number {
+  return computeWalkSeconds(distanceM, mobility) + computeEffortSeconds({ rideCount: 0, walkM: distanceM }, mobility);
+}
+
+/** Walking can start at any time, so a journey must beat it on duration and effort alone. */
+export function beatsWalking(journey: Journey, walkingDistanceM: number, mobility: Mobility): boolean {
+  const costSeconds = journey.arrivalTime - journey.departureTime + computeEffortSeconds(journey, mobility);
+  return journey.walkM < walkingDistanceM && costSeconds < computeWalkingCostSeconds(walkingDistanceM, mobility);
+}

@@ -1,0 +1,115 @@
+import { SECONDS_PER_DAY } from './calendar.js';
+import { beatsWalking, selectUsefulJourneys } from './journey-comparison.js';
+import type { Journey } from './journey.js';
+import type { StopWalk } from './routing-rules.js';
+import { MAX_SHIFT_SECONDS } from './stop-choice.js';
+import type { TimeWindow, TransitQuery, TransitRouter } from './transit-router.js';
+
+/**
+ * Journeys are paged by their "page time": the departure in a forward search and the arrival in a backward one. A
+ * page has the useful journeys nearest to `time` on one side of it, `time` included.
+ */
+export interface PageBoundary {
+  side: 'earlier' | 'later';
+  time: number;
+}
+
+export interface PageRequest {
+  boundary: PageBoundary;
+  maxJourneyCount: number;
+  /** No page time before this is returned. */
+  minTime: number;
+  /** The length of the direct walk, where there is one. Journeys that are no better are left out. */
+  walkingDistanceM?: number;
+}
+
+export interface JourneyPage {
+  /** Ordered by page time. */
+  journeys: Journey[];
+  earlier: PageBoundary;
+  later: PageBoundary;
+}
+
+const FIRST_WINDOW_SECONDS = 80 * 60;
+/** A page ends this long after its first journey, so that tonight's last bus is not listed with tomorrow's. */
+const MAX_PAGE_SPAN_SECONDS = 5 * 3600;
+const MAX_SEARCH_SECONDS = 7 * SECONDS_PER_DAY;
+/** Stops this much further away than the nearest one still count as near the door. */
+const NEAR_STOP_MARGIN_M = 300;
+
+export function getFirstPageBoundary({ direction, time }: TransitQuery): PageBoundary {
+  return { side: direction === 'forward' ? 'later' : 'earlier', time };
+}
+
+/** Searches windows of growing length, outwards from the boundary, until the page is full. */
+export function findJourneyPage(router: TransitRouter, query: TransitQuery, request: PageRequest): JourneyPage {
+  const { boundary, maxJourneyCount, walkingDistanceM = Infinity } = request;
+  const sign = boundary.side === 'later' ? 1 : -1;
+  const getPageTime = (journey: Journey) =>
+    query.direction === 'forward' ? journey.departureTime : journey.arrivalTime;
+  const getOffset = (journey: Journey) => sign * (getPageTime(journey) - boundary.time);
+  const meetsRequest = (journey: Journey) =>
+    query.direction === 'forward' ? journey.departureTime >= query.time : journey.arrivalTime <= query.time;
+  const queries = listQueryVariants(query);
+
+  let maxOffset =
+    boundary.side === 'later' ? MAX_SEARCH_SECONDS : Math.min(MAX_SEARCH_SECONDS, boundary.time - request.minTime);
+  // The search overlaps the page by `MAX_SHIFT_SECONDS` at each end, since the choice of stops moves a journey that far.
+  let searchedOffset = -MAX_SHIFT_SECONDS;
+  let candidates: Journey[] = [];
+  let journeys: Journey[] = [];
+  while (journeys.length < maxJourneyCount && searchedOffset - MAX_SHIFT_SECONDS < maxOffset) {
+    const nextOffset = Math.min(
+      searchedOffset + Math.max(FIRST_WINDOW_SECONDS, searchedOffset),
+      maxOffset + MAX_SHIFT_SECONDS,
+    );
+    const windows = splitAtUtcMidnight(boundary.time + sign * searchedOffset, boundary.time + sign * nextOffset);
+    const found = windows.flatMap((window) => queries.flatMap((variant) => router.findJourneys(variant, window)));
+    searchedOffset = nextOffset;
+
+    candidates.push(...found.filter((journey) => beatsWalking(journey, walkingDistanceM, query.mobility)));
+    candidates = selectUsefulJourneys(candidates, query.mobility, meetsRequest);
+    journeys = candidates
+      .filter((journey) => getOffset(journey) >= 0 && getOffset(journey) <= searchedOffset - MAX_SHIFT_SECONDS)
+      .sort((a, b) => getOffset(a) - getOffset(b) || a.rideCount - b.rideCount);
+    if (journeys.length > 0) maxOffset = Math.min(maxOffset, getOffset(journeys[0]) + MAX_PAGE_SPAN_SECONDS);
+  }
+
+  // Journeys with equal page times stay on one page, because a boundary cannot fall between them.
+  const endOffset = journeys.length > maxJourneyCount ? getOffset(journeys[maxJourneyCount]) : maxOffset + 1;
+  const pageJourneys = journeys.filter(
+    (journey, index) => index === 0 || getOffset(journey) < Math.min(endOffset, maxOffset + 1),
+  );
+  const lastOffset = pageJourneys.length > 0 ? getOffset(pageJourneys[pageJourneys.length - 1]) : maxOffset;
+  const pageTimes = [boundary.time, boundary.time + sign * lastOffset];
+  return {
+    journeys: sign === 1 ? pageJourneys : pageJourneys.reverse(),
+    earlier: { side: 'earlier', time: Math.min(...pageTimes) - 1 },
+    later: { side: 'later', time: Math.max(...pageTimes) + 1 },
+  };
+}
+
+/** The search minimises time, so a slower bus that passes the door is only found once the distant stops are left out. */
+function listQueryVariants(query: TransitQuery): TransitQuery[] {
+  const accessWalks = selectNearWalks(query.accessWalks);
+  const egressWalks = selectNearWalks(query.egressWalks);
+  const hasDistantStops =
+    accessWalks.length < query.accessWalks.length || egressWalks.length < query.egressWalks.length;
+  return hasDistantStops ? [query, { ...query, accessWalks, egressWalks }] : [query];
+}
+
+function selectNearWalks(walks: StopWalk[]): StopWalk[] {
+  const shortestM = Math.min(...walks.map((walk) => walk.distanceM));
+  return walks.filter((walk) => walk.distanceM <= shortestM + NEAR_STOP_MARGIN_M);
+}
+
+function splitAtUtcMidnight(oneEnd: number, otherEnd: number): TimeWindow[] {
+  const lastTime = Math.max(oneEnd, otherEnd);
+  const windows: TimeWindow[] = [];
+  for (let fromTime = Math.min(oneEnd, otherEnd); fromTime <= lastTime;) {
+    const nextMidnight = (Math.floor(fromTime / SECONDS_PER_DAY) + 1) * SECONDS_PER_DAY;
+    windows.push({ fromTime, toTime: Math.min(nextMidnight - 1, lastTime) });
+    fromTime = nextMidnight;
+  }
+  return windows;
+}

@@ -1,0 +1,124 @@
+import { getStartTime, type Run } from './runs.js';
+
+/**
+ * Runs with the same calls, none of which overtakes another: a "route" in the RAPTOR paper. The times of run `r` at
+ * position `p` are at index `r * nodes.length + p`, in seconds from the network's origin.
+ */
+export interface Line {
+  nodes: Int32Array;
+  canBoard: Uint8Array;
+  canAlight: Uint8Array;
+  runs: Run[];
+  arrivals: Int32Array;
+  departures: Int32Array;
+}
+
+export function getArrival(line: Line, runIndex: number, position: number): number {
+  return line.arrivals[runIndex * line.nodes.length + position];
+}
+
+export function getDeparture(line: Line, runIndex: number, position: number): number {
+  return line.departures[runIndex * line.nodes.length + position];
+}
+
+/** Returns the first run below `runLimit` that leaves `position` at or after `time`, or else `runLimit`. */
+export function findFirstRun(line: Line, position: number, time: number, runLimit: number): number {
+  if (runLimit === 0 || getDeparture(line, runLimit - 1, position) < time) return runLimit;
+  let low = 0;
+  let high = runLimit - 1;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getDeparture(line, middle, position) < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function buildLines(runs: Run[], origin: number): Line[] {
+  const runsByCalls = new Map<string, Run[]>();
+  for (const run of runs) {
+    const key = run.map((datedTrip) => datedTrip.calls.key).join();
+    const group = runsByCalls.get(key);
+    if (group) group.push(run);
+    else runsByCalls.set(key, [run]);
+  }
+  return [...runsByCalls.values()].flatMap((group) => {
+    const line = createLine(
+      group.sort((a, b) => getStartTime(a[0]) - getStartTime(b[0])),
+      origin,
+    );
+    const orderedGroups = separateOvertakingRuns(line);
+    return orderedGroups.length === 1 ? [line] : orderedGroups.map((orderedRuns) => createLine(orderedRuns, origin));
+  });
+}
+
+function createLine(runs: Run[], origin: number): Line {
+  const sequences = runs[0].map((datedTrip) => datedTrip.calls);
+  const positionCount = sequences.reduce((count, calls) => count + calls.nodes.length, 0);
+  const line: Line = {
+    nodes: new Int32Array(positionCount),
+    canBoard: new Uint8Array(positionCount),
+    canAlight: new Uint8Array(positionCount),
+    runs,
+    arrivals: new Int32Array(runs.length * positionCount),
+    departures: new Int32Array(runs.length * positionCount),
+  };
+  let position = 0;
+  for (const calls of sequences) {
+    for (let call = 0; call < calls.nodes.length; call++, position++) {
+      line.nodes[position] = calls.nodes[call];
+      line.canBoard[position] = Number(calls.canBoard[call] && position < sequences[0].nodes.length);
+      line.canAlight[position] = Number(calls.canAlight[call]);
+    }
+  }
+  runs.forEach((run, runIndex) => writeRunTimes(line, run, runIndex * positionCount, origin));
+  return line;
+}
+
+function writeRunTimes({ arrivals, departures }: Line, run: Run, firstIndex: number, origin: number): void {
+  let index = firstIndex;
+  for (const datedTrip of run) {
+    const offset = datedTrip.origin - origin;
+    for (let call = 0; call < datedTrip.arrivalTimes.length; call++, index++) {
+      arrivals[index] = datedTrip.arrivalTimes[call] + offset;
+      departures[index] = datedTrip.departureTimes[call] + offset;
+    }
+  }
+}
+
+/** The search takes the first run to leave a stop, which is only the best one among runs that keep their order. */
+function separateOvertakingRuns(line: Line): Run[][] {
+  const groups: number[][] = [];
+  for (let runIndex = 0; runIndex < line.runs.length; runIndex++) {
+    const group = groups.find((runIndexes) => !overtakesRun(line, runIndex, runIndexes[runIndexes.length - 1]));
+    if (group) group.push(runIndex);
+    else groups.push([runIndex]);
+  }
+  return groups.map((runIndexes) => runIndexes.map((runIndex) => line.runs[runIndex]));
+}
+
+function overtakesRun(line: Line, laterRun: number, earlierRun: number): boolean {
+  for (let position = 0; position < line.nodes.length; position++) {
+    if (getArrival(line, laterRun, position) < getArrival(line, earlierRun, position)) return true;
+    if (getDeparture(line, laterRun, position) < getDeparture(line, earlierRun, position)) return true;
+  }
+  return false;
+}
+
+/** Returns the line as seen with time running backwards: times are negated, and boarding swaps with alighting. */
+export function reverseLine(line: Line): Line {
+  return {
+    nodes: line.nodes.toReversed(),
+    canBoard: line.canAlight.toReversed(),
+    canAlight: line.canBoard.toReversed(),
+    runs: line.runs.toReversed(),
+    arrivals: reverseTimes(line.departures),
+    departures: reverseTimes(line.arrivals),
+  };
+}
+
+function reverseTimes(times: Int32Array): Int32Array {
+  const reversedTimes = new Int32Array(times.length);
+  for (let index = 0; index < times.length; index++) reversedTimes[times.length - 1 - index] = -times[index];
+  return reversedTimes;
+}

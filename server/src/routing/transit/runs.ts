@@ -1,0 +1,133 @@
+import { computeDistanceM } from '../../geo/index.js';
+import { addDays, getLocalDate, getServiceDateOrigin, isServiceActive, SECONDS_PER_DAY } from './calendar.js';
+import type { ServiceDate } from './calendar.js';
+import { applySkippedStops, type CallSequence } from './call-sequences.js';
+import type { LiveUpdates } from './live-updates.js';
+import type { Timetable } from './timetable.js';
+
+/** One trip on one service date, with live data applied. */
+export interface DatedTrip {
+  tripIndex: number;
+  serviceDate: ServiceDate;
+  /** Epoch seconds that the times count from. */
+  origin: number;
+  calls: CallSequence;
+  arrivalTimes: Int32Array;
+  departureTimes: Int32Array;
+}
+
+/**
+ * A dated trip, followed by those that its vehicle continues as. A passenger boards on the first and may alight on
+ * any, so staying aboard is an ordinary ride to the search.
+ */
+export type Run = DatedTrip[];
+
+export interface RunInput {
+  timetable: Timetable;
+  callSequences: CallSequence[];
+  liveUpdates: LiveUpdates;
+  isStepFree: boolean;
+  /** Epoch seconds. */
+  fromTime: number;
+  toTime: number;
+}
+
+const MAX_TRIPS_PER_RUN = 3;
+/** Beyond these, consecutive trips of a block are separated by a break or by running empty. */
+const MAX_LAYOVER_SECONDS = 15 * 60;
+const MAX_LAYOVER_DISTANCE_M = 150;
+/** A long-distance trip can still be running two days after its service date. */
+const MAX_TRIP_DAYS = 2;
+
+/** Returns the runs that are on the road at some time between `fromTime` and `toTime`. */
+export function listRuns(input: RunInput): Run[] {
+  const { timeZone } = input.timetable;
+  const firstDate = addDays(getLocalDate(input.fromTime * 1000, timeZone), -MAX_TRIP_DAYS);
+  const datedTrips: DatedTrip[] = [];
+  for (let date = firstDate; getServiceDateOrigin(date, timeZone) <= input.toTime; date = addDays(date, 1)) {
+    for (const datedTrip of listDatedTrips(input, date)) datedTrips.push(datedTrip);
+  }
+
+  const continuations = findContinuations(input.timetable, datedTrips);
+  return datedTrips.map((datedTrip) => {
+    const run = [datedTrip];
+    let next = continuations.get(datedTrip);
+    for (; next && run.length < MAX_TRIPS_PER_RUN; next = continuations.get(next)) run.push(next);
+    return run;
+  });
+}
+
+function listDatedTrips(input: RunInput, serviceDate: ServiceDate): DatedTrip[] {
+  const { timetable, callSequences, isStepFree, fromTime, toTime } = input;
+  const origin = getServiceDateOrigin(serviceDate, timetable.timeZone);
+  const activeServices = timetable.services.map((service) => isServiceActive(service, serviceDate));
+  const liveTrips = input.liveUpdates.get(serviceDate);
+  const datedTrips: DatedTrip[] = [];
+
+  timetable.trips.forEach((trip, tripIndex) => {
+    if (!activeServices[trip.serviceIndex] || !trip.isPlannable) return;
+    if (isStepFree && trip.wheelchairAccess === 'inaccessible') return;
+    const liveTrip = liveTrips?.get(tripIndex);
+    if (liveTrip?.isCancelled) return;
+
+    const calls = callSequences[tripIndex];
+    const { arrivalTimes, departureTimes } = liveTrip ?? timetable;
+    const start = liveTrip ? 0 : trip.firstStopTimeIndex;
+    const end = start + calls.nodes.length;
+    if (origin + arrivalTimes[end - 1] < fromTime || origin + departureTimes[start] > toTime) return;
+    datedTrips.push({
+      tripIndex,
+      serviceDate,
+      origin,
+      calls: liveTrip ? applySkippedStops(calls, liveTrip) : calls,
+      arrivalTimes: arrivalTimes.subarray(start, end),
+      departureTimes: departureTimes.subarray(start, end),
+    });
+  });
+  return datedTrips;
+}
+
+export function getStartTime({ origin, departureTimes }: DatedTrip): number {
+  return origin + departureTimes[0];
+}
+
+function getLayoverSeconds(from: DatedTrip, to: DatedTrip): number {
+  return getStartTime(to) - (from.origin + from.arrivalTimes[from.arrivalTimes.length - 1]);
+}
+
+/** Maps a dated trip to the one that passengers can stay aboard for, by `block_id` or by `transfers.txt`. */
+function findContinuations(timetable: Timetable, datedTrips: DatedTrip[]): Map<DatedTrip, DatedTrip> {
+  const continuations = new Map<DatedTrip, DatedTrip>();
+  const lastTripsByBlock = new Map<string, DatedTrip>();
+  const sortedTrips = datedTrips.toSorted((a, b) => getStartTime(a) - getStartTime(b));
+  for (const next of sortedTrips) {
+    const { blockId } = timetable.trips[next.tripIndex];
+    if (blockId === undefined) continue;
+    const previous = lastTripsByBlock.get(blockId);
+    if (previous && canStayAboard(timetable, previous, next)) continuations.set(previous, next);
+    lastTripsByBlock.set(blockId, next);
+  }
+
+  if (timetable.inSeatTransferRules.length === 0) return continuations;
+  const datedTripsByIndex: DatedTrip[][] = timetable.trips.map(() => []);
+  for (const datedTrip of sortedTrips) datedTripsByIndex[datedTrip.tripIndex].push(datedTrip);
+  for (const { fromTripIndex, toTripIndex, isAllowed } of timetable.inSeatTransferRules) {
+    for (const previous of datedTripsByIndex[fromTripIndex]) {
+      const next = datedTripsByIndex[toTripIndex].find((candidate) => getLayoverSeconds(previous, candidate) >= 0);
+      if (!next || getLayoverSeconds(previous, next) > SECONDS_PER_DAY / 2) continue;
+      if (isAllowed) continuations.set(previous, next);
+      else if (continuations.get(previous) === next) continuations.delete(previous);
+    }
+  }
+  return continuations;
+}
+
+function canStayAboard(timetable: Timetable, previous: DatedTrip, next: DatedTrip): boolean {
+  const layoverSeconds = getLayoverSeconds(previous, next);
+  if (layoverSeconds < 0 || layoverSeconds > MAX_LAYOVER_SECONDS) return false;
+  const [previousStops, nextStops] = [previous, next].map(
+    ({ tripIndex }) => timetable.patterns[timetable.trips[tripIndex].patternIndex].stopIndexes,
+  );
+  const lastStop = timetable.stops[previousStops[previousStops.length - 1]];
+  return computeDistanceM(lastStop, timetable.stops[nextStops[0]]) <= MAX_LAYOVER_DISTANCE_M;
+}
