@@ -108,7 +108,8 @@ function findPosition(
   }
 
   const positions = schedule.stopIds.flatMap((id, position) => (id === stopId ? [position] : []));
-  if (previousPosition !== undefined) return positions.find((position) => position > previousPosition);
+  if (previousPosition !== undefined)
+    return positions.find((position) => position > previousPosition) ?? positions.at(-1);
 
   const event = departure ?? arrival;
   const targetTime = (event?.time ?? messageTime) - (event?.delay ?? 0) - schedule.origin;
@@ -116,13 +117,14 @@ function findPosition(
   return positions.sort((a, b) => computeGap(a) - computeGap(b))[0];
 }
 
-/** Makes the times non-decreasing, as the router requires. A stated prediction wins over a derived time. */
+/**
+ * Makes the times non-decreasing, as the router requires. A stated prediction wins over a derived time, and of two
+ * contradictory predictions the earlier wins, because a traveller who is too early still catches the bus.
+ */
 function removeTimeReversals({ arrivalTimes, departureTimes }: LiveTrip, predictedPositions: Set<number>): void {
   let nextPredictedTime = Infinity;
   for (let position = arrivalTimes.length - 1; position >= 0; position--) {
-    if (!predictedPositions.has(position)) {
-      departureTimes[position] = Math.min(departureTimes[position], nextPredictedTime);
-    }
+    departureTimes[position] = Math.min(departureTimes[position], nextPredictedTime);
     arrivalTimes[position] = Math.min(arrivalTimes[position], departureTimes[position]);
     if (predictedPositions.has(position)) nextPredictedTime = arrivalTimes[position];
   }
