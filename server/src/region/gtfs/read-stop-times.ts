@@ -36,8 +36,7 @@ export class StopTimeTable {
   private readonly headsignIndexes = new Int32List();
   private readonly headsigns: string[] = [];
 
-  /** Returns the number of rows kept. */
-  async read(feed: GtfsFeed, trips: Map<string, FeedTrip>, stopIndexesById: Map<string, number>): Promise<number> {
+  async read(feed: GtfsFeed, trips: Map<string, FeedTrip>, stopIndexesById: Map<string, number>): Promise<void> {
     const headsignIndexesByText = new Map<string, number>();
     // A trip's rows are nearly always consecutive, which saves two look-ups for each row.
     let tripId = '';
@@ -71,7 +70,6 @@ export class StopTimeTable {
         getOrInsert(headsignIndexesByText, headsign, () => this.headsigns.push(tidyName(headsign)) - 1),
       );
     });
-    return this.stopIndexes.length;
   }
 
   /** Returns new objects, ordered by `stop_sequence`. */

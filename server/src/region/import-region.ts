@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { LOCAL_TIME_ZONE, type Clock } from '../clock.js';
+import type { Database } from '../database/connection.js';
+import { getLocalDate } from '../routing/transit/calendar.js';
+import { buildRegionData } from './build-region.js';
+import { formatImportSummary } from './import-summary.js';
+import { saveRegion } from './region-repository.js';
+
+interface ImportOptions {
+  database: Database;
+  directory: string;
+  clock: Clock;
+  /** Receives each step, then the summary. */
+  reportProgress?: (line: string) => void;
+}
+
+/** Replaces the stored region. Nothing is written until every file has been read. */
+export async function importRegion({ database, directory, clock, reportProgress }: ImportOptions): Promise<void> {
+  const build = await buildRegionData(directory, reportProgress);
+
+  reportProgress?.('Saving to PostgreSQL');
+  const importedAt = clock.now();
+  await saveRegion(database, build.data, { version: randomUUID(), importedAt });
+
+  const today = getLocalDate(importedAt.getTime(), LOCAL_TIME_ZONE);
+  for (const line of formatImportSummary(build, today)) reportProgress?.(line);
+}
