@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { buildTransitLinks } from '../routing/transit/transit-links.js';
 import { readBoundary } from './boundary.js';
 import { readElevation } from './elevation/read-elevation.js';
 import { Findings } from './findings.js';
@@ -48,6 +49,9 @@ export async function buildRegionData(
   reportProgress?.('Building the street graph');
   const streetGraph = buildStreetGraph(osm, elevation);
 
+  reportProgress?.('Linking stops and routes to the streets');
+  const transitLinks = buildTransitLinks(timetable, streetGraph);
+
   const data: RegionData = {
     ...councilData,
     stops,
@@ -56,6 +60,7 @@ export async function buildRegionData(
     timetableStartDate: period.startDate,
     timetableEndDate: period.endDate,
     streetGraph,
+    transitLinks,
   };
   return { data, feeds, findings };
 }

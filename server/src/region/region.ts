@@ -4,6 +4,7 @@ import type { RouteSummary, Stop } from '../modules/stops/schemas.js';
 import type { StreetGraph } from '../routing/street/street-graph.js';
 import type { ServiceDate } from '../routing/transit/calendar.js';
 import type { Timetable } from '../routing/transit/timetable.js';
+import type { TransitLinks } from '../routing/transit/transit-links.js';
 import type { RegionInfo } from './region-info.js';
 import type { Contact } from './spreadsheets/read-contacts.js';
 
@@ -24,6 +25,7 @@ export type RegionData = {
   timetableStartDate: ServiceDate;
   timetableEndDate: ServiceDate;
   streetGraph: StreetGraph;
+  transitLinks: TransitLinks;
 };
 
 export interface RegionVersion {

@@ -40,7 +40,7 @@ export async function readRoutes(feed: GtfsFeed, timetable: Timetable): Promise<
     timetable.routes.push({
       id: feed.qualifyId(gtfsId),
       gtfsId,
-      number: row.getText('route_short_name'),
+      number: parseNumber(row, gtfsId),
       name: tidyName(row.getText('route_long_name')),
       operator: operator ?? '',
       mode: parseMode(row),
@@ -63,6 +63,16 @@ async function readAgencies(feed: GtfsFeed, timetable: Timetable): Promise<Map<s
   });
   if (operatorsByAgencyId.size === 0) throw new RegionFileError(`${feed.archiveName}/agency.txt`, 'has no rows');
   return operatorsByAgencyId;
+}
+
+/** Tools that make route_short_name unique turn route 30 into "30-46673" by appending its route_id. */
+function parseNumber(row: GtfsRow, gtfsId: string): string {
+  const shortName = row.getText('route_short_name');
+  const suffix = `-${gtfsId}`;
+  const number = shortName.slice(0, -suffix.length);
+  if (!shortName.endsWith(suffix) || !/\d/.test(number)) return shortName;
+  row.report('repaired', 'route_short_name', 'route numbers that end in their route_id, shown without it');
+  return number;
 }
 
 function parseMode(row: GtfsRow): TimetableRoute['mode'] {

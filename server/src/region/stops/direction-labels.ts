@@ -1,3 +1,4 @@
+import { computeDistanceM } from '../../geo/index.js';
 import type { Stop } from '../../modules/stops/schemas.js';
 import { getHeadsign, type Timetable } from '../../routing/transit/timetable.js';
 import { getOrInsert } from '../get-or-insert.js';
@@ -15,6 +16,9 @@ const COMPASS_LABELS = {
 
 /** An indicator that is written on the stop itself, such as "Stand A" or "Q3". */
 const STAND_INDICATOR = /^((stand|stance|stop|bay|gate|platform) \w{1,3}|[A-Z]\d{0,2})$/i;
+
+/** A coach's next locality can be a suburb of another city, which means nothing here. */
+const MAX_LOCALITY_DISTANCE_M = 8000;
 
 /** Where one pattern goes from a stop. */
 interface OnwardPath {
@@ -50,7 +54,7 @@ function listOnwardPaths(busStops: Set<Stop>, stopsById: Map<string, Stop>, time
       const laterStops = stops.slice(position + 1);
       getOrInsert(pathsByStopId, stop.id, () => []).push({
         tripCount: tripIndexes.length,
-        nextLocality: laterStops.find((later) => later?.locality && later.locality !== stop.locality)?.locality,
+        nextLocality: findNextLocality(stop, laterStops),
         headsign: getHeadsign(timetable, timetable.trips[tripIndexes[0]], position),
         nextStopName: laterStops.find((later) => later?.name !== stop.name)?.name,
       });
@@ -59,12 +63,19 @@ function listOnwardPaths(busStops: Set<Stop>, stopsById: Map<string, Stop>, time
   return pathsByStopId;
 }
 
+function findNextLocality(stop: Stop, laterStops: (Stop | undefined)[]): string | undefined {
+  const nextStop = laterStops.find((later) => later?.locality && later.locality !== stop.locality);
+  return nextStop && computeDistanceM(stop, nextStop) <= MAX_LOCALITY_DISTANCE_M ? nextStop.locality : undefined;
+}
+
 /** Ordered from most to least helpful. The last contains the id, so it is always distinct. */
 function listCandidateLabels(stop: Stop, paths: OnwardPath[]): string[] {
   const destinations = (['nextLocality', 'headsign', 'nextStopName'] as const).map((field) =>
     findMostFrequent(paths, field),
   );
-  const towardsLabels = destinations.filter((name) => name && name !== stop.name).map((name) => `towards ${name}`);
+  const towardsLabels = destinations
+    .filter((name) => name && name !== stop.name && name !== stop.locality)
+    .map((name) => `towards ${name}`);
   const isArrivalOnly = paths.length === 0 && stop.routeIds.length > 0;
   const labels = [
     STAND_INDICATOR.test(stop.indicator ?? '') && stop.indicator?.replace(/^\w{1,3}$/, 'Stand $&'),
