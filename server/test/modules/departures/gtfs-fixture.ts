@@ -1,10 +1,6 @@
-import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import { ZipFile } from 'yazl';
+import path from 'node:path';
 import { readTimetable } from '../../../src/region/gtfs/read-timetable.js';
+import { createZip, writeDirectory, type Files } from '../../support/region-directory.js';
 
 export interface FixtureTrip {
   id: string;
@@ -56,17 +52,12 @@ function buildGtfsFiles(trips: FixtureTrip[]): Record<string, string> {
 
 /** Reads feeds of the given trips with the real GTFS reader. The keys are the feeds' names. */
 export async function readFeeds(tripsByFeed: Record<string, FixtureTrip[]>, extraFiles: Record<string, string> = {}) {
-  const directory = await mkdtemp(join(tmpdir(), 'gtfs-'));
-  const getZipPath = (feed: string) => join(directory, `${feed}.zip`);
+  const zipFiles: Files = {};
   for (const [feed, trips] of Object.entries(tripsByFeed)) {
-    const zip = new ZipFile();
-    for (const [name, text] of Object.entries({ ...buildGtfsFiles(trips), ...extraFiles }))
-      zip.addBuffer(Buffer.from(text), name);
-    zip.end();
-    await pipeline(zip.outputStream, createWriteStream(getZipPath(feed)));
+    zipFiles[`${feed}.zip`] = await createZip({ ...buildGtfsFiles(trips), ...extraFiles });
   }
-  const { timetable } = await readTimetable(Object.keys(tripsByFeed).map(getZipPath));
-  await rm(directory, { recursive: true });
+  const directory = await writeDirectory(zipFiles);
+  const { timetable } = await readTimetable(Object.keys(zipFiles).map((name) => path.join(directory, name)));
   return timetable;
 }
 
