@@ -22,6 +22,7 @@ export const fakeRegionBundle: RegionBundle = {
   },
   bounds: [-1.1, 51.95, -0.9, 52.05],
   attributions: ['© Testford Borough Council'],
+  glyphRangeStarts: [0, 256, 8192],
   tilesUrl: 'pmtiles://file:///region/tiles.pmtiles',
   glyphsUrl: 'file:///region/glyphs/{fontstack}/{range}.pbf',
 };

@@ -11,6 +11,8 @@ export interface MapPin extends Coordinate {
   kind: PinKind;
   /** Drawn beside the pin when the zoom leaves room for it. */
   label: string;
+  /** The direction in which buses leave a stop, in degrees clockwise from north. */
+  bearing?: number;
   isDimmed?: boolean;
 }
 

@@ -18,6 +18,8 @@ export interface RegionManifest {
   /** The bounding box of `coverage`. */
   bounds: [west: number, south: number, east: number, north: number];
   attributions: string[];
+  /** The first code point of each bundled range of 256 glyphs. */
+  glyphRangeStarts: number[];
 }
 
 export interface RegionBundle extends RegionManifest {

@@ -2,16 +2,16 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { readBoundary } from '../boundary.js';
 import { readOsmFile } from '../osm/read-osm-file.js';
+import { findOsmPath } from '../region-directory.js';
 import { RegionFileError } from '../region-file-error.js';
 import { readRegionInfo } from '../region-info.js';
-import { createCoverageFeatures, markOutsideFeature } from './coverage-features.js';
+import { applyCoverage } from './coverage-features.js';
 import { extractFeatures } from './extract-features.js';
 import { computeBounds, type Bounds } from './geometry.js';
 import { GLYPH_RANGE_STARTS, buildGlyphRanges, findUnbundledCharacter } from './glyph-ranges.js';
 import type { MapFeature } from './map-feature.js';
 import { encodeArchive } from './pmtiles-archive.js';
 import { MAX_ZOOM, MIN_ZOOM, cutTiles } from './vector-tiles.js';
-import { existsSync } from 'node:fs';
 
 const MANIFEST_FORMAT_VERSION = 1;
 /** How far the sea and the mask reach beyond the region. */
@@ -29,14 +29,11 @@ export interface MapBuildSummary {
 export async function buildMap(regionDirectory: string, outputDirectory: string): Promise<MapBuildSummary> {
   const { name, councilName, center, attributions } = await readRegionInfo(regionDirectory);
   const coverage = await readBoundary(regionDirectory);
-  const osmPath = ['streets.osm.pbf', 'streets.osm'].map((file) => join(regionDirectory, file)).find(existsSync) ?? '';
+  const osmPath = findOsmPath(regionDirectory);
   const bounds = computeBounds(coverage.coordinates.flat(2));
   const frame = expandBounds(bounds, FRAME_MARGIN_DEGREES);
 
-  const features = [
-    ...extractFeatures(await readOsmFile(osmPath), frame).map((feature) => markOutsideFeature(feature, coverage)),
-    ...createCoverageFeatures(coverage, frame),
-  ];
+  const features = applyCoverage(extractFeatures(await readOsmFile(osmPath), frame), coverage, frame);
   checkLabels(features, basename(osmPath));
   const tiles = cutTiles(features, expandBounds(bounds, CAMERA_MARGIN_DEGREES));
   const glyphRanges = await buildGlyphRanges();

@@ -41,6 +41,7 @@ export function classifyArea(tags: OsmTags, areaM2: number): Classification | un
   const areaClass = tags.highway === 'pedestrian' && tags.area === 'yes' ? 'paved' : findTagClass(AREA_CLASSES, tags);
   if (!areaClass) return undefined;
   const minZoom = computeMinZoom(areaM2, MIN_AREA_WIDTH_PX);
+  if (areaClass === 'water' && tags.tidal === 'yes') return { layer: 'sea', minZoom };
   if (areaClass === 'water' || areaClass === 'deck') return { layer: areaClass, minZoom };
   return { layer: 'landuse', class: areaClass, minZoom };
 }

@@ -58,12 +58,14 @@ const LABEL_CLASSES: TagClasses<keyof typeof LABEL_MIN_ZOOMS> = {
 };
 
 const LABELLED_AREA_WIDTH_PX = 44;
-const AREA_LABEL_MIN_ZOOM = 12;
+/** However large an area is, its label appears at most this many zoom levels early. */
+const MAX_ZOOM_ADVANCE = 3;
 
 export function classifyLabel(tags: OsmTags, name: string, areaM2 = 0): Classification | undefined {
   const labelClass = findTagClass(LABEL_CLASSES, tags);
   // A river's name runs along its centre line instead.
   if (!labelClass || tags.water === 'river') return undefined;
-  const areaMinZoom = Math.max(AREA_LABEL_MIN_ZOOM, computeMinZoom(areaM2, LABELLED_AREA_WIDTH_PX));
-  return { layer: 'point_label', class: labelClass, name, minZoom: Math.min(LABEL_MIN_ZOOMS[labelClass], areaMinZoom) };
+  const classMinZoom = LABEL_MIN_ZOOMS[labelClass];
+  const areaMinZoom = Math.max(classMinZoom - MAX_ZOOM_ADVANCE, computeMinZoom(areaM2, LABELLED_AREA_WIDTH_PX));
+  return { layer: 'point_label', class: labelClass, name, minZoom: Math.min(classMinZoom, areaMinZoom) };
 }

@@ -15,7 +15,7 @@ const LINE_STYLES = {
   rail: { layer: 'rail', minZoom: 7, labelMinZoom: undefined },
   river: { layer: 'waterway', minZoom: 9, labelMinZoom: 12 },
   stream: { layer: 'waterway', minZoom: 13, labelMinZoom: 15 },
-  ferry: { layer: 'ferry', minZoom: 8, labelMinZoom: undefined },
+  ferry: { layer: 'ferry', minZoom: 11, labelMinZoom: undefined },
   pier: { layer: 'deck', minZoom: 13, labelMinZoom: undefined },
 } as const;
 

@@ -25,7 +25,7 @@ export interface MapProperties {
   /** A slip road, or a railway siding. */
   isMinor?: true;
   /** Set on the features that the style draws above its mask, when they lie outside the coverage polygon. */
-  isOutside?: true;
+  isOutside?: boolean;
 }
 
 export interface MapFeature extends Feature<Geometry, MapProperties> {

@@ -1,0 +1,21 @@
+/** Keyed by the names that the overlay layers use in `icon-image`. dev/draw-pins.ts draws the files. */
+export const PIN_IMAGES: Record<string, number> = {
+  'bearing-dark': require('../../../assets/pins/bearing-dark.png'),
+  'bearing-light': require('../../../assets/pins/bearing-light.png'),
+  'bus-dark': require('../../../assets/pins/bus-dark.png'),
+  'bus-light': require('../../../assets/pins/bus-light.png'),
+  'bus-selected-dark': require('../../../assets/pins/bus-selected-dark.png'),
+  'bus-selected-light': require('../../../assets/pins/bus-selected-light.png'),
+  'car-dark': require('../../../assets/pins/car-dark.png'),
+  'car-light': require('../../../assets/pins/car-light.png'),
+  'car-selected-dark': require('../../../assets/pins/car-selected-dark.png'),
+  'car-selected-light': require('../../../assets/pins/car-selected-light.png'),
+  'parkride-dark': require('../../../assets/pins/parkride-dark.png'),
+  'parkride-light': require('../../../assets/pins/parkride-light.png'),
+  'parkride-selected-dark': require('../../../assets/pins/parkride-selected-dark.png'),
+  'parkride-selected-light': require('../../../assets/pins/parkride-selected-light.png'),
+  'station-dark': require('../../../assets/pins/station-dark.png'),
+  'station-light': require('../../../assets/pins/station-light.png'),
+  'station-selected-dark': require('../../../assets/pins/station-selected-dark.png'),
+  'station-selected-light': require('../../../assets/pins/station-selected-light.png'),
+};
