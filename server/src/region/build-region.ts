@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { buildPlaceIndex } from '../modules/places/place-index.js';
 import { buildTransitLinks } from '../routing/transit/transit-links.js';
 import { readBoundary } from './boundary.js';
 import { readElevation } from './elevation/read-elevation.js';
@@ -8,6 +9,7 @@ import { readTimetable, type FeedSummary } from './gtfs/read-timetable.js';
 import { computeTimetablePeriod } from './gtfs/timetable-period.js';
 import { buildStreetGraph } from './osm/build-street-graph.js';
 import { readOsmFile } from './osm/read-osm-file.js';
+import { extractPlaces } from './places/extract-places.js';
 import { computeRegionBounds, describePositionFault } from './position-fault.js';
 import { findOsmPath, listFeedPaths, listUnreadSpreadsheets } from './region-directory.js';
 import { RegionFileError } from './region-file-error.js';
@@ -52,6 +54,9 @@ export async function buildRegionData(
   reportProgress?.('Linking stops and routes to the streets');
   const transitLinks = buildTransitLinks(timetable, streetGraph);
 
+  reportProgress?.('Indexing places');
+  const placeIndex = buildPlaceIndex(extractPlaces(osm, boundary, stops));
+
   const data: RegionData = {
     ...councilData,
     stops,
@@ -61,6 +66,7 @@ export async function buildRegionData(
     timetableEndDate: period.endDate,
     streetGraph,
     transitLinks,
+    placeIndex,
   };
   return { data, feeds, findings };
 }

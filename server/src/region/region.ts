@@ -1,5 +1,6 @@
 import type { MultiPolygon } from 'geojson';
 import type { Vehicle } from '../modules/car-club/schemas.js';
+import type { PlaceIndex } from '../modules/places/place-index.js';
 import type { RouteSummary, Stop } from '../modules/stops/schemas.js';
 import type { StreetGraph } from '../routing/street/street-graph.js';
 import type { ServiceDate } from '../routing/transit/calendar.js';
@@ -26,6 +27,7 @@ export type RegionData = {
   timetableEndDate: ServiceDate;
   streetGraph: StreetGraph;
   transitLinks: TransitLinks;
+  placeIndex: PlaceIndex;
 };
 
 export interface RegionVersion {

@@ -9,7 +9,7 @@ import { readZipArchive } from '../zip-archive.js';
 import { type AsciiGrid, parseAsciiGrid } from './ascii-grid.js';
 import { createElevationModel, type ElevationModel } from './elevation-model.js';
 
-const ZIP_LIMITS = { maxEntryCount: 1000, maxExpandedBytes: MAX_TEXT_FILE_BYTES };
+const ZIP_LIMITS = { maxArchiveBytes: MAX_TEXT_FILE_BYTES, maxEntryCount: 1000, maxExpandedBytes: MAX_TEXT_FILE_BYTES };
 
 /** Reads the OS Terrain 50 tiles in `directory`. Returns undefined if there are none. */
 export async function readElevation(directory: string): Promise<ElevationModel | undefined> {
