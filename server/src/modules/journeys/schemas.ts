@@ -1,16 +1,13 @@
 import { z } from 'zod';
-
-const instantSchema = z.iso.datetime({ offset: true });
-const latSchema = z.number().min(-90).max(90);
-const lonSchema = z.number().min(-180).max(180);
+import { dateTimeSchema, latitudeSchema, longitudeSchema } from '../../http/schemas.js';
 
 export const cycleProfileSchema = z.enum(['quickest', 'quietest', 'balanced']).meta({ id: 'CycleProfile' });
 
 const journeyPointSchema = z
   .object({
     label: z.string().trim().min(1).max(200),
-    lat: latSchema,
-    lon: lonSchema,
+    lat: latitudeSchema,
+    lon: longitudeSchema,
     stopId: z.string().min(1).max(200).optional().describe('The journey starts or ends at this stop.'),
   })
   .meta({ id: 'JourneyPoint' });
@@ -20,7 +17,7 @@ export const journeyRequestSchema = z
     mode: z.enum(['transit', 'cycle']),
     from: journeyPointSchema,
     to: journeyPointSchema,
-    when: instantSchema.optional().describe('From 1 hour ago to 60 days ahead. The default is now.'),
+    when: dateTimeSchema.optional().describe('From 1 hour ago to 60 days ahead. The default is now.'),
     whenType: z.enum(['depart', 'arrive']).default('depart'),
     cycleProfile: cycleProfileSchema.default('balanced').describe('Cycle only: the profile of the first option.'),
     stepFree: z.boolean().default(false).describe('Transit only: no steps, and no stop or trip marked inaccessible.'),
@@ -45,6 +42,7 @@ const maneuverSchema = z
     'sharpRight',
     'uTurn',
     'roundabout',
+    'steps',
     'dismount',
     'remount',
     'arrive',
@@ -59,8 +57,8 @@ const stepSchema = z
     maneuver: maneuverSchema,
     instruction: z.string(),
     streetName: z.string().optional(),
-    lat: latSchema,
-    lon: lonSchema,
+    lat: latitudeSchema,
+    lon: longitudeSchema,
     polylineIndex: z.int().describe("Index in the leg's polyline of the point where the manoeuvre happens."),
     distanceM: z.int().describe('Distance from this step to the next.'),
   })
@@ -70,10 +68,10 @@ const intermediateStopSchema = z
   .object({
     stopId: z.string(),
     name: z.string(),
-    lat: latSchema,
-    lon: lonSchema,
+    lat: latitudeSchema,
+    lon: longitudeSchema,
     polylineIndex: z.int(),
-    time: instantSchema.describe('Departure time: expected where live, otherwise scheduled.'),
+    time: dateTimeSchema.describe('Departure time: expected where live, otherwise scheduled.'),
   })
   .meta({ id: 'IntermediateStop' });
 
@@ -85,8 +83,8 @@ const rideSchema = z
     tripId: z.string(),
     serviceDate: z.iso.date(),
     headsign: z.string(),
-    scheduledStart: instantSchema,
-    scheduledEnd: instantSchema,
+    scheduledStart: dateTimeSchema,
+    scheduledEnd: dateTimeSchema,
     isLive: z.boolean().describe('The start or end of the leg is an expected time from live data.'),
     staysAboard: z.boolean().describe('The vehicle of the previous leg continues as this trip: not a change.'),
     isAccessibilityUnconfirmed: z
@@ -106,10 +104,10 @@ const legSchema = z
     toStopId: z.string().optional(),
     fromStopLabel: z.string().optional().describe('Tells apart stops of one name, such as "Stand C".'),
     toStopLabel: z.string().optional(),
-    start: instantSchema.describe('Expected where live, otherwise scheduled.'),
-    end: instantSchema,
+    start: dateTimeSchema.describe('Expected where live, otherwise scheduled.'),
+    end: dateTimeSchema,
     distanceM: z.int(),
-    polyline: z.array(z.tuple([latSchema, lonSchema])).describe('[lat, lon] points.'),
+    polyline: z.array(z.tuple([latitudeSchema, longitudeSchema])).describe('[lat, lon] points.'),
     isStraightLine: z.boolean().describe('Some of the polyline joins stops directly and is not the real path.'),
     instructions: z.array(z.string()).describe('The `instruction` of each step.'),
     steps: z.array(stepSchema),
@@ -121,8 +119,8 @@ const journeyOptionSchema = z
   .object({
     id: z.string().describe('The same journey has the same id on every page.'),
     durationMin: z.int(),
-    departAt: instantSchema,
-    arriveAt: instantSchema,
+    departAt: dateTimeSchema,
+    arriveAt: dateTimeSchema,
     changes: z.int(),
     walkM: z.int().describe('Distance on foot; for a cycle route, the distance for which the bicycle is pushed.'),
     distanceM: z.int().optional(),

@@ -16,7 +16,7 @@ export interface PageBoundary {
 
 export interface PageRequest {
   boundary: PageBoundary;
-  maxJourneyCount: number;
+  journeyCount: number;
   /** No page time before this is returned. */
   minTime: number;
   /** The length of the direct walk, where there is one. Journeys that are no better are left out. */
@@ -41,13 +41,14 @@ export function getFirstPageBoundary({ direction, time }: TransitQuery): PageBou
   return { side: direction === 'forward' ? 'later' : 'earlier', time };
 }
 
-/** Searches windows of growing length, outwards from the boundary, until the page is full. */
-export function findJourneyPage(router: TransitRouter, query: TransitQuery, request: PageRequest): JourneyPage {
-  const { boundary, maxJourneyCount, walkingDistanceM = Infinity } = request;
+/**
+ * Returns the useful journeys beyond the boundary, the nearest first: at least `journeyCount` if there are that many.
+ * It searches windows of growing length until it has enough.
+ */
+export function findPageJourneys(router: TransitRouter, query: TransitQuery, request: PageRequest): Journey[] {
+  const { boundary, journeyCount, walkingDistanceM = Infinity } = request;
   const sign = boundary.side === 'later' ? 1 : -1;
-  const getPageTime = (journey: Journey) =>
-    query.direction === 'forward' ? journey.departureTime : journey.arrivalTime;
-  const getOffset = (journey: Journey) => sign * (getPageTime(journey) - boundary.time);
+  const getOffset = (journey: Journey) => sign * (getPageTime(query, journey) - boundary.time);
   const meetsRequest = (journey: Journey) =>
     query.direction === 'forward' ? journey.departureTime >= query.time : journey.arrivalTime <= query.time;
   const queries = listQueryVariants(query);
@@ -58,7 +59,7 @@ export function findJourneyPage(router: TransitRouter, query: TransitQuery, requ
   let searchedOffset = -MAX_SHIFT_SECONDS;
   let candidates: Journey[] = [];
   let journeys: Journey[] = [];
-  while (journeys.length < maxJourneyCount && searchedOffset - MAX_SHIFT_SECONDS < maxOffset) {
+  while (journeys.length < journeyCount && searchedOffset - MAX_SHIFT_SECONDS < maxOffset) {
     const nextOffset = Math.min(
       searchedOffset + Math.max(FIRST_WINDOW_SECONDS, searchedOffset),
       maxOffset + MAX_SHIFT_SECONDS,
@@ -74,19 +75,31 @@ export function findJourneyPage(router: TransitRouter, query: TransitQuery, requ
       .sort((a, b) => getOffset(a) - getOffset(b) || a.rideCount - b.rideCount);
     if (journeys.length > 0) maxOffset = Math.min(maxOffset, getOffset(journeys[0]) + MAX_PAGE_SPAN_SECONDS);
   }
+  return journeys.filter((journey) => getOffset(journey) <= maxOffset);
+}
 
-  // Journeys with equal page times stay on one page, because a boundary cannot fall between them.
-  const endOffset = journeys.length > maxJourneyCount ? getOffset(journeys[maxJourneyCount]) : maxOffset + 1;
-  const pageJourneys = journeys.filter(
-    (journey, index) => index === 0 || getOffset(journey) < Math.min(endOffset, maxOffset + 1),
-  );
-  const lastOffset = pageJourneys.length > 0 ? getOffset(pageJourneys[pageJourneys.length - 1]) : maxOffset;
-  const pageTimes = [boundary.time, boundary.time + sign * lastOffset];
+/** Makes a page of at most `journeyCount` of the result of `findPageJourneys`. */
+export function createPage(
+  query: TransitQuery,
+  boundary: PageBoundary,
+  journeys: Journey[],
+  journeyCount: number,
+): JourneyPage {
+  // A boundary cannot fall between equal page times, so such journeys move to the next page together.
+  const nextPageTime = journeys.length > journeyCount ? getPageTime(query, journeys[journeyCount]) : undefined;
+  const pageJourneys = journeys
+    .slice(0, journeyCount)
+    .filter((journey, index) => index === 0 || getPageTime(query, journey) !== nextPageTime);
+  const pageTimes = [boundary.time, ...pageJourneys.map((journey) => getPageTime(query, journey))];
   return {
-    journeys: sign === 1 ? pageJourneys : pageJourneys.reverse(),
+    journeys: boundary.side === 'later' ? pageJourneys : pageJourneys.reverse(),
     earlier: { side: 'earlier', time: Math.min(...pageTimes) - 1 },
     later: { side: 'later', time: Math.max(...pageTimes) + 1 },
   };
+}
+
+function getPageTime({ direction }: TransitQuery, journey: Journey): number {
+  return direction === 'forward' ? journey.departureTime : journey.arrivalTime;
 }
 
 /** The search minimises time, so a slower bus that passes the door is only found once the distant stops are left out. */

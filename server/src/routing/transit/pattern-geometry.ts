@@ -1,5 +1,6 @@
 import { computeDistanceM, type Coordinate } from '../../geo/index.js';
 import { findBusPath } from '../street/bus-path.js';
+import type { LatLon } from '../street/route-line.js';
 import type { StreetGraph } from '../street/street-graph.js';
 import { matchStopsToShape, type ShapeMatch } from './shape-matching.js';
 import type { Pattern, Timetable } from './timetable.js';
@@ -16,18 +17,16 @@ export interface PatternGeometry {
   isHopStraight: boolean[];
 }
 
-type Polyline = [lat: number, lon: number][];
-
 /** A shape further than this from a stop does not describe the hops beside it. */
 const MAX_SHAPE_OFFSET_M = 150;
 /** Some publishers' shapes only join the stops. A hop this long with no shape point inside it is taken to be one. */
-const MAX_POINTLESS_HOP_M = 300;
+const MAX_SINGLE_SEGMENT_HOP_M = 300;
 
 /** Uses each pattern's shape, else the streets for a bus, else straight lines. Indexed like `Timetable.patterns`. */
 export function buildPatternGeometries(timetable: Timetable, graph: StreetGraph): PatternGeometry[] {
-  const busPathsByStopPair = new Map<string, Polyline | undefined>();
+  const busPathsByStopPair = new Map<string, LatLon[] | undefined>();
 
-  function findStreetHop(pattern: Pattern, position: number): Polyline | undefined {
+  function findStreetHop(pattern: Pattern, position: number): LatLon[] | undefined {
     if (timetable.routes[pattern.routeIndex].mode !== 'bus') return undefined;
     const [from, to] = pattern.stopIndexes.slice(position, position + 2);
     const key = `${from} ${to}`;
@@ -50,19 +49,18 @@ export function buildPatternGeometries(timetable: Timetable, graph: StreetGraph)
   });
 }
 
-function sliceShape(shape: Float32Array, from: ShapeMatch, to: ShapeMatch): Polyline | undefined {
+function sliceShape(shape: Float32Array, from: ShapeMatch, to: ShapeMatch): LatLon[] | undefined {
   if (from.offsetM > MAX_SHAPE_OFFSET_M || to.offsetM > MAX_SHAPE_OFFSET_M) return undefined;
-  const polyline: Polyline = [[from.lat, from.lon]];
+  const polyline: LatLon[] = [[from.lat, from.lon]];
   for (let index = from.segmentIndex + 1; index <= to.segmentIndex; index++)
     polyline.push([shape[2 * index], shape[2 * index + 1]]);
   polyline.push([to.lat, to.lon]);
 
-  const isEndPoint = ([lat, lon]: Polyline[number]) =>
-    [from, to].some((end) => computeDistanceM(end, { lat, lon }) < 1);
-  return computeDistanceM(from, to) > MAX_POINTLESS_HOP_M && polyline.every(isEndPoint) ? undefined : polyline;
+  const isEndPoint = ([lat, lon]: LatLon) => [from, to].some((end) => computeDistanceM(end, { lat, lon }) < 1);
+  return computeDistanceM(from, to) > MAX_SINGLE_SEGMENT_HOP_M && polyline.every(isEndPoint) ? undefined : polyline;
 }
 
-function joinHops(stops: Coordinate[], hops: (Polyline | undefined)[]): PatternGeometry {
+function joinHops(stops: Coordinate[], hops: (LatLon[] | undefined)[]): PatternGeometry {
   const points: number[] = [];
   const stopPointIndexes = [0];
   const stopDistancesM = [0];

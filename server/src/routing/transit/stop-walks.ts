@@ -1,6 +1,8 @@
 import KDBush from 'kdbush';
 import { computeDistanceM, METRES_PER_DEGREE, type Coordinate } from '../../geo/index.js';
+import { findNearestSnap } from '../street/snapping.js';
 import type { StreetGraph } from '../street/street-graph.js';
+import { MAX_SNAP_DISTANCE_M } from '../street/street-path.js';
 import { findWalkDistances, isTargetOnStreet, type WalkTargets } from '../street/walking.js';
 import type { Footpaths, StopWalk } from './routing-rules.js';
 import { listServedStops, NO_INDEX, type Timetable } from './timetable.js';
@@ -33,6 +35,11 @@ export class StopWalkFinder {
     this.stopTree = new KDBush(timetable.stops.length);
     for (const { lat, lon } of timetable.stops) this.stopTree.add(lon, lat);
     this.stopTree.finish();
+  }
+
+  hasStreetNearby(coordinate: Coordinate): boolean {
+    const costTable = this.graph.costTables[this.targets.profile];
+    return findNearestSnap(this.graph, costTable, coordinate, MAX_SNAP_DISTANCE_M) !== undefined;
   }
 
   /** `fromStopIndex` is the stop at `from`, if there is one. */

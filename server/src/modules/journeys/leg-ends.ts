@@ -1,0 +1,45 @@
+import type { Coordinate } from '../../geo/index.js';
+import type { Leg } from './schemas.js';
+import type { TransitRegion } from './transit-planner.js';
+
+/** Where a leg starts or ends: a stop, or one of the request's points. */
+export interface LegEnd extends Coordinate {
+  name: string;
+  stopId?: string;
+  stopLabel?: string;
+}
+
+/** The region lists only the stops inside it, and lists a station rather than its platforms. */
+export function describeStop({ timetable, stopsById }: TransitRegion, stopIndex: number): LegEnd & { stopId: string } {
+  const { id, name, lat, lon, parentIndex, platformCode } = timetable.stops[stopIndex];
+  const listedStop = stopsById.get(id) ?? stopsById.get(timetable.stops[parentIndex]?.id);
+  const platformLabel = platformCode && `${listedStop?.type === 'bus' ? 'Stand' : 'Platform'} ${platformCode}`;
+  return {
+    name: listedStop?.name ?? name,
+    lat,
+    lon,
+    stopId: id,
+    stopLabel: listedStop?.directionLabel ?? (platformLabel || undefined),
+  };
+}
+
+export function formatLegEnd({ name, stopLabel }: LegEnd): string {
+  return stopLabel ? `${name} (${stopLabel})` : name;
+}
+
+export function formatEpochSeconds(epochSeconds: number): string {
+  return new Date(epochSeconds * 1000).toISOString();
+}
+
+export function buildLegEndFields(from: LegEnd, to: LegEnd, times: { departureTime: number; arrivalTime: number }) {
+  return {
+    fromName: from.name,
+    toName: to.name,
+    fromStopId: from.stopId,
+    toStopId: to.stopId,
+    fromStopLabel: from.stopLabel,
+    toStopLabel: to.stopLabel,
+    start: formatEpochSeconds(times.departureTime),
+    end: formatEpochSeconds(times.arrivalTime),
+  } satisfies Partial<Leg>;
+}

@@ -1,0 +1,67 @@
+import { createRuleError } from '../../http/problem.js';
+import { getOrInsert } from '../../region/get-or-insert.js';
+import type { Region } from '../../region/region.js';
+import { findWalkPath, type WalkProfile } from '../../routing/street/walking.js';
+import type { StopWalk } from '../../routing/transit/routing-rules.js';
+import { estimateWalkM, mergeWalks, StopWalkFinder } from '../../routing/transit/stop-walks.js';
+import { TransitRouter } from '../../routing/transit/transit-router.js';
+import type { JourneyPoint } from './schemas.js';
+
+export type TransitRegion = Pick<Region, 'timetable' | 'streetGraph' | 'transitLinks' | 'stopsById'>;
+
+/** The first radius is a normal walk to a bus. The second is for a place with no stop inside the first. */
+const ACCESS_RADII_M = [1000, 2500];
+const MAX_DIRECT_WALK_M = 3200;
+
+const plannersByRegion = new WeakMap<TransitRegion, TransitPlanner>();
+
+export function getTransitPlanner(region: TransitRegion): TransitPlanner {
+  return getOrInsert(plannersByRegion, region, () => new TransitPlanner(region));
+}
+
+/** A region's router, and the walks that join a request's points to it. */
+export class TransitPlanner {
+  readonly router: TransitRouter;
+  private readonly walkFinders: Record<WalkProfile, StopWalkFinder>;
+  private readonly stopIndexesById: Map<string, number>;
+
+  constructor(private readonly region: TransitRegion) {
+    const { timetable, streetGraph, transitLinks } = region;
+    this.router = new TransitRouter(timetable, transitLinks.footpaths);
+    this.walkFinders = {
+      walk: new StopWalkFinder(timetable, streetGraph, transitLinks.walkTargets.walk),
+      stepFree: new StopWalkFinder(timetable, streetGraph, transitLinks.walkTargets.stepFree),
+    };
+    this.stopIndexesById = new Map(timetable.stops.map((stop, stopIndex) => [stop.id, stopIndex]));
+  }
+
+  /** Returns the walks between `point` and the stops around it. Its own stop, or its station's platforms, are 0 m away. */
+  findStopWalks(field: 'from' | 'to', point: JourneyPoint, profile: WalkProfile): StopWalk[] {
+    const finder = this.walkFinders[profile];
+    const ownWalks = this.listOwnStops(field, point).map((stopIndex) => ({ stopIndex, distanceM: 0 }));
+    for (const radiusM of ACCESS_RADII_M) {
+      const walks = mergeWalks(ownWalks, finder.findWalks(point, radiusM, ownWalks[0]?.stopIndex));
+      if (walks.length > 0) return walks;
+    }
+    if (finder.hasStreetNearby(point)) return [];
+    throw createRuleError(field, 'no_street_nearby', `${field} has no street or stop near it`);
+  }
+
+  /** Returns the length of the walk all the way, unless it is too long to consider. */
+  findDirectWalkM(from: JourneyPoint, to: JourneyPoint, profile: WalkProfile): number | undefined {
+    const finder = this.walkFinders[profile];
+    if (!finder.hasStreetNearby(from) || !finder.hasStreetNearby(to)) return estimateWalkM(from, to);
+    return findWalkPath(this.region.streetGraph, profile, from, to, MAX_DIRECT_WALK_M)?.distanceM;
+  }
+
+  private listOwnStops(field: 'from' | 'to', { stopId }: JourneyPoint): number[] {
+    if (stopId === undefined) return [];
+    const stop = this.region.stopsById.get(stopId);
+    // The stops that serve a Park & Ride site are a walk away from it, like any others.
+    if (stop?.type === 'parkride') return [];
+    const stopIndexes = (stop?.boardingStopIds ?? [stopId]).flatMap((id) => this.stopIndexesById.get(id) ?? []);
+    if (!stop && stopIndexes.length === 0)
+      throw createRuleError(`${field}.stopId`, 'unknown_stop', `${field}.stopId is not a known stop`);
+    return stopIndexes;
+  }
+}
