@@ -1,4 +1,4 @@
-import type { Coordinate } from '../geo/coordinate';
+import { convertToRadians, type Coordinate } from '../geo/coordinate';
 import type { MapCamera, MapPadding, MapViewport } from './map-types';
 import type { RegionBundle } from './region-bundle';
 
@@ -102,7 +102,7 @@ function offsetByPadding({ center, zoom }: MapViewport, padding: MapPadding, dir
 function project({ lat, lon }: Coordinate) {
   return {
     x: (lon / 360) * WORLD_SIZE,
-    y: (-Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)) * WORLD_SIZE,
+    y: (-Math.asinh(Math.tan(convertToRadians(lat))) / (2 * Math.PI)) * WORLD_SIZE,
   };
 }
 

@@ -1,3 +1,4 @@
+import { mixColors } from '../../theme/color';
 import { MAP_PALETTE, PALETTE, type ColorScheme } from '../../theme/palette';
 
 export type StyleColors = ReturnType<typeof getStyleColors>;
@@ -50,13 +51,4 @@ export function getStyleColors(colorScheme: ColorScheme) {
     hospitalText: mixColors(colors.error, secondaryText, 0.3),
     landmarkText: mixColors(colors.warning, secondaryText, 0.55),
   };
-}
-
-/** Returns the colour `fraction` of the way from `from` to `to`. All colours are `#RRGGBB`. */
-function mixColors(from: string, to: string, fraction: number): string {
-  const channels = [1, 3, 5].map((index) => {
-    const [fromValue = 0, toValue = 0] = [from, to].map((color) => parseInt(color.slice(index, index + 2), 16));
-    return Math.round(fromValue + (toValue - fromValue) * fraction);
-  });
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
