@@ -1,7 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
-import type { Readable } from 'node:stream';
-import { promisify } from 'node:util';
-import { crc32 } from 'node:zlib';
+import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl from 'yauzl';
 import { getErrorMessage, RegionFileError } from './region-file-error.js';
 
@@ -25,12 +23,12 @@ export interface ZipEntry {
 
 const END_RECORD_SIGNATURE = Buffer.from('PK\x05\x06', 'latin1');
 const END_RECORD_BYTES = 22;
-
-const openZipFile = promisify<Buffer, yauzl.Options, yauzl.ZipFile>(yauzl.fromBuffer);
+const STORED_METHOD = 0;
+const CHUNK_BYTES = 512 * 1024;
 
 /**
  * Passes an archive's files to `readEntries`. The limits apply to the declared sizes, before
- * anything is expanded; yauzl fails a stream that exceeds its declared size.
+ * anything is expanded; reading fails if an entry exceeds its declared size.
  */
 export async function readZipArchive<Result>(
   zipPath: string,
@@ -47,7 +45,7 @@ export async function readZipArchive<Result>(
 
   checkLimit('bytes', (await stat(zipPath).catch(rejectArchive)).size, limits.maxArchiveBytes);
   const zipFile = await readFile(zipPath)
-    .then((archive) => openZipFile(removeTrailingBytes(archive), { lazyEntries: true }))
+    .then((archive) => yauzl.fromBufferPromise(removeTrailingBytes(archive)))
     .catch(rejectArchive);
   checkLimit('entries', zipFile.entryCount, limits.maxEntryCount);
   const entries = await listEntries(zipFile).catch(rejectArchive);
@@ -71,17 +69,10 @@ function removeTrailingBytes(archive: Buffer): Buffer {
   return archive.subarray(0, recordEnd + commentBytes);
 }
 
-function listEntries(zipFile: yauzl.ZipFile): Promise<yauzl.Entry[]> {
-  return new Promise((resolve, reject) => {
-    const entries: yauzl.Entry[] = [];
-    zipFile.on('entry', (entry: yauzl.Entry) => {
-      entries.push(entry);
-      zipFile.readEntry();
-    });
-    zipFile.on('end', () => resolve(entries));
-    zipFile.on('error', reject);
-    zipFile.readEntry();
-  });
+async function listEntries(zipFile: yauzl.ZipFile): Promise<yauzl.Entry[]> {
+  const entries: yauzl.Entry[] = [];
+  for await (const entry of zipFile.eachEntry()) entries.push(entry);
+  return entries;
 }
 
 function isContentFile({ fileName }: yauzl.Entry): boolean {
@@ -89,18 +80,25 @@ function isContentFile({ fileName }: yauzl.Entry): boolean {
 }
 
 async function* readEntryChunks(zipFile: yauzl.ZipFile, entry: yauzl.Entry, displayName: string) {
-  const entryName = `${displayName}/${entry.fileName}`;
   let checksum = 0;
+  let byteCount = 0;
   try {
-    const stream = await promisify<yauzl.Entry, Readable>(zipFile.openReadStream.bind(zipFile))(entry);
-    for await (const chunk of stream as AsyncIterable<Buffer>) {
+    for await (const chunk of await openEntryStream(zipFile, entry)) {
       checksum = crc32(chunk, checksum);
+      byteCount += chunk.length;
+      if (byteCount > entry.uncompressedSize)
+        throw new Error(`it exceeds its declared ${entry.uncompressedSize} bytes`);
       yield chunk;
     }
+    if (checksum !== entry.crc32) throw new Error('CRC-32 mismatch; the archive is corrupt');
   } catch (error) {
-    throw new RegionFileError(entryName, `cannot be expanded: ${getErrorMessage(error)}`);
+    throw new RegionFileError(`${displayName}/${entry.fileName}`, `cannot be expanded: ${getErrorMessage(error)}`);
   }
-  if (checksum !== entry.crc32) {
-    throw new RegionFileError(entryName, 'CRC-32 mismatch; the archive is corrupt');
-  }
+}
+
+async function openEntryStream(zipFile: yauzl.ZipFile, entry: yauzl.Entry): Promise<AsyncIterable<Buffer>> {
+  if (!entry.canDecodeFileData()) throw new Error('it is encrypted, or compressed with a method other than Deflate');
+  const stream = await zipFile.openReadStreamPromise(entry, { decodeFileData: false });
+  // yauzl's own inflater works in 16 kB chunks, each of which costs a round trip to the thread pool.
+  return entry.compressionMethod === STORED_METHOD ? stream : stream.pipe(createInflateRaw({ chunkSize: CHUNK_BYTES }));
 }

@@ -28,7 +28,8 @@ export class CsvScanner {
   ) {}
 
   write(chunk: string): void {
-    this.text = this.text.slice(this.rowStart) + chunk;
+    // join() makes a flat string; `+` makes a rope, whose characters are slower to read.
+    this.text = [this.text.slice(this.rowStart), chunk].join('');
     this.rowStart = 0;
     for (let next = this.scanRow(); next !== INCOMPLETE; next = this.scanRow()) {
       this.rowNumber += 1;
@@ -49,9 +50,12 @@ export class CsvScanner {
   getField(fieldIndex: number): string {
     if (fieldIndex >= this.fieldCount) return '';
     const start = fieldIndex === 0 ? this.rowStart : this.fieldEnds[fieldIndex - 1] + 1;
-    const field = this.text.slice(start, this.fieldEnds[fieldIndex]).trim();
-    if (field.charCodeAt(0) !== QUOTE || field.charCodeAt(field.length - 1) !== QUOTE) return field;
-    return field.slice(1, -1).replaceAll('""', '"').trim();
+    const end = this.fieldEnds[fieldIndex];
+    if (start === end) return '';
+    const field = this.text.slice(start, end);
+    // Quotes and ASCII white space all sort before the comma.
+    const isPlain = this.text.charCodeAt(start) > COMMA && this.text.charCodeAt(end - 1) > COMMA;
+    return isPlain ? field : unquoteField(field.trim());
   }
 
   /** Returns whether the current row has no value at or after `firstFieldIndex`. */
@@ -94,6 +98,10 @@ export class CsvScanner {
   private rejectNextRow(reason: string): never {
     throw new RegionFileError(this.fileName, reason, this.rowNumber + 1);
   }
+}
+
+function unquoteField(field: string): string {
+  return field.startsWith('"') && field.endsWith('"') ? field.slice(1, -1).replaceAll('""', '"').trim() : field;
 }
 
 function findClosingQuote(text: string, openingIndex: number): number {

@@ -78,12 +78,12 @@ function indexFeedEntries(archiveName: string, entries: ZipEntry[]): Map<string,
   return new Map(feedFiles.map(({ base, entry }) => [base, entry]));
 }
 
-function indexColumns(fileName: string, scanner: CsvScanner, requiredColumns: string[]): Map<string, number> {
+function indexColumns(fileName: string, scanner: CsvScanner, requiredColumns: string[]): Record<string, number> {
   const columns = Array.from({ length: scanner.fieldCount }, (_, index) => scanner.getField(index).toLowerCase());
   const missingColumns = requiredColumns.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
     const reason = `the header lacks ${missingColumns.join(', ')}; GTFS files are comma-separated`;
     throw new RegionFileError(fileName, reason, scanner.rowNumber);
   }
-  return new Map(columns.map((column, index) => [column, index]));
+  return Object.fromEntries(columns.map((column, index) => [column, index]));
 }

@@ -15,7 +15,7 @@ export class GtfsRow {
   constructor(
     private readonly fileName: string,
     private readonly scanner: CsvScanner,
-    private readonly columnIndexes: Map<string, number>,
+    private readonly columnIndexes: Partial<Record<string, number>>,
     private readonly findings: Findings,
   ) {}
 
@@ -87,7 +87,7 @@ export class GtfsRow {
   }
 
   private getField(column: string): string {
-    const fieldIndex = this.columnIndexes.get(column);
+    const fieldIndex = this.columnIndexes[column];
     return fieldIndex === undefined ? '' : this.scanner.getField(fieldIndex);
   }
 }

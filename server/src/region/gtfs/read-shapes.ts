@@ -1,4 +1,5 @@
 import { getOrInsert } from '../get-or-insert.js';
+import { cacheLastResult } from './cache-last-result.js';
 import type { GtfsFeed } from './gtfs-feed.js';
 
 const COLUMNS = ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'];
@@ -6,9 +7,11 @@ const COLUMNS = ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'
 /** Returns each shape of two or more points as lat, lon, lat, lon, ... by `shape_id`. */
 export async function readShapes(feed: GtfsFeed): Promise<Map<string, Float32Array>> {
   const columnsByShapeId = new Map<string, { sequences: number[]; lats: number[]; lons: number[] }>();
+  const getColumns = cacheLastResult((shapeId) =>
+    getOrInsert(columnsByShapeId, shapeId, () => ({ sequences: [], lats: [], lons: [] })),
+  );
   await feed.readRows('shapes.txt', COLUMNS, (row) => {
-    const shapeId = row.getRequiredText('shape_id');
-    const columns = getOrInsert(columnsByShapeId, shapeId, () => ({ sequences: [], lats: [], lons: [] }));
+    const columns = getColumns(row.getRequiredText('shape_id'));
     const { lat, lon } = row.getCoordinate('shape_pt_lat', 'shape_pt_lon');
     columns.sequences.push(row.getInteger('shape_pt_sequence'));
     columns.lats.push(lat);

@@ -1,6 +1,7 @@
 import { NO_INDEX } from '../../routing/transit/timetable.js';
 import { getOrInsert } from '../get-or-insert.js';
 import { tidyName } from '../tidy-name.js';
+import { cacheLastResult } from './cache-last-result.js';
 import type { GtfsFeed } from './gtfs-feed.js';
 import { Int32List } from './int32-list.js';
 import type { FeedTrip } from './read-trips.js';
@@ -38,17 +39,16 @@ export class StopTimeTable {
 
   async read(feed: GtfsFeed, trips: Map<string, FeedTrip>, stopIndexesById: Map<string, number>): Promise<void> {
     const headsignIndexesByText = new Map<string, number>();
-    // A trip's rows are nearly always consecutive, which saves two look-ups for each row.
-    let tripId = '';
-    let rowIndexes: number[] | undefined;
+    const getHeadsignIndex = cacheLastResult((text) =>
+      getOrInsert(headsignIndexesByText, text, () => this.headsigns.push(tidyName(text)) - 1),
+    );
+    const getRowIndexes = cacheLastResult((tripId) => {
+      const trip = trips.get(tripId);
+      return trip && getOrInsert(this.rowIndexesByTrip, trip, () => []);
+    });
 
     await feed.readRows('stop_times.txt', COLUMNS, (row) => {
-      const rowTripId = row.getRequiredText('trip_id');
-      if (rowTripId !== tripId) {
-        tripId = rowTripId;
-        const trip = trips.get(tripId);
-        rowIndexes = trip && getOrInsert(this.rowIndexesByTrip, trip, () => []);
-      }
+      const rowIndexes = getRowIndexes(row.getRequiredText('trip_id'));
       if (!rowIndexes) return row.report('skipped', 'trip_id', 'rows whose trip is not in trips.txt');
 
       const stopIndex =
@@ -58,7 +58,6 @@ export class StopTimeTable {
         row.reject('trip_id', `exceeds the limit of ${MAX_STOP_TIME_COUNT} stop times`);
       }
 
-      const headsign = row.getText('stop_headsign');
       rowIndexes.push(this.stopIndexes.length);
       this.stopIndexes.push(stopIndex);
       this.sequences.push(row.getInteger('stop_sequence'));
@@ -66,9 +65,7 @@ export class StopTimeTable {
       this.departureTimes.push(row.getTime('departure_time'));
       this.pickupTypes.push(row.getInteger('pickup_type', SERVICE_TYPE_RANGE));
       this.dropOffTypes.push(row.getInteger('drop_off_type', SERVICE_TYPE_RANGE));
-      this.headsignIndexes.push(
-        getOrInsert(headsignIndexesByText, headsign, () => this.headsigns.push(tidyName(headsign)) - 1),
-      );
+      this.headsignIndexes.push(getHeadsignIndex(row.getText('stop_headsign')));
     });
   }
 
