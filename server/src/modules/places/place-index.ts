@@ -2,7 +2,7 @@ import KDBush from 'kdbush';
 
 import type { Coordinate } from '../../geo/index.js';
 import type { PlaceResult } from './schemas.js';
-import { expandNameWord, splitWords } from './search-words.js';
+import { listWordForms, splitWords } from './search-words.js';
 
 export interface IndexedPlace {
   result: PlaceResult;
@@ -18,7 +18,16 @@ export interface IndexedPlace {
   outline?: Coordinate[];
 }
 
-export const TERM_ROLES = { keyword: 0, nameWord: 1, firstNameWord: 2, wholeName: 3, code: 4 } as const;
+/** What a term is to a place. A term with several roles takes the highest. */
+export const TERM_ROLES = {
+  keyword: 0,
+  /** Cannot start a query, so that a street's name finds the street and not each house on it. */
+  addressDetail: 1,
+  nameWord: 2,
+  firstNameWord: 3,
+  wholeName: 4,
+  code: 5,
+} as const;
 
 /** An inverted index as plain data, so that a server loads it without indexing anything. */
 export interface PlaceIndex {
@@ -63,19 +72,20 @@ export function buildPlaceIndex(places: IndexedPlace[]): PlaceIndex {
   };
 }
 
-function listTermRoles({ names, keywords, codes = [] }: IndexedPlace): Map<string, number> {
+function listTermRoles({ result, names, keywords, codes = [] }: IndexedPlace): Map<string, number> {
   const roles = new Map<string, number>();
   const addTerm = (term: string, role: number) => roles.set(term, Math.max(role, roles.get(term) ?? 0));
   const addWords = (words: string[], getRole: (wordIndex: number) => number) =>
-    words.forEach((word, index) =>
-      [word, ...expandNameWord(words, index)].forEach((term) => addTerm(term, getRole(index))),
-    );
+    words.forEach((_, index) => listWordForms(words, index).forEach((term) => addTerm(term, getRole(index))));
 
-  for (const words of keywords.map(splitWords)) addWords(words, () => TERM_ROLES.keyword);
+  const isAddress = result.kind === 'address';
+  const keywordRole = isAddress ? TERM_ROLES.addressDetail : TERM_ROLES.keyword;
+  const laterWordRole = isAddress ? TERM_ROLES.addressDetail : TERM_ROLES.nameWord;
+  for (const words of keywords.map(splitWords)) addWords(words, () => keywordRole);
   for (const words of names.map(splitWords)) {
-    addWords(words, (index) => (index === 0 ? TERM_ROLES.firstNameWord : TERM_ROLES.nameWord));
+    addWords(words, (index) => (index === 0 ? TERM_ROLES.firstNameWord : laterWordRole));
     // Without its spaces, so that "Penybont" finds "Pen-y-bont" and "np201aa" finds "NP20 1AA".
-    if (words.length > 0) addTerm(words.join(''), TERM_ROLES.wholeName);
+    if (words.length > 0 && !isAddress) addTerm(words.join(''), TERM_ROLES.wholeName);
   }
   for (const words of codes.map(splitWords)) {
     if (words.length > 0 && !roles.has(words.join(''))) addTerm(words.join(''), TERM_ROLES.code);

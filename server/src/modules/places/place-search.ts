@@ -32,37 +32,37 @@ export function searchPlaces(index: PlaceIndex, query: PlaceQuery): PlaceResult[
   const words = splitWords(query.text).slice(0, MAX_WORD_COUNT);
   if (words.length === 0) return [];
 
-  for (const correctsErrors of [false, true]) {
-    for (const readings of listReadings(words)) {
-      const scores = new Map<number, number>();
-      for (const reading of readings) addScores(scores, index, matchWords(index, reading, correctsErrors), query.near);
-      if (scores.size > 0) return selectResults(index, scores, query.limit);
-    }
-  }
-  return [];
+  const { terms } = index;
+  const findPlaces = (...readings: TermMatch[][][]) => {
+    const scores = new Map<number, number>();
+    for (const reading of readings) addScores(scores, index, reading, query.near);
+    return scores.size > 0 ? selectResults(index, scores, query.limit) : undefined;
+  };
+
+  const asTyped = words.map((_, wordIndex) => matchTerms(terms, words, wordIndex));
+  const withoutSpaces = words.length > 1 ? [[matchTerms(terms, [words.join('')], 0)]] : [];
+  // Many house numbers are not mapped, and the street is better than nothing.
+  const hasHouseNumber = words.length > 1 && /^\d/.test(words[0]);
+  const findStreet = (reading: TermMatch[][]) => (hasHouseNumber ? findPlaces(reading.slice(1)) : undefined);
+  const results = findPlaces(asTyped, ...withoutSpaces) ?? findStreet(asTyped);
+  if (results) return results;
+
+  const corrected = addCorrections(terms, words, asTyped);
+  return findPlaces(corrected) ?? findStreet(corrected) ?? [];
 }
 
-/** Groups of ways to read the query; a later group is tried only if the earlier one finds nothing. */
-function listReadings(words: string[]): string[][][] {
-  if (words.length === 1) return [[words]];
-  const asTyped = [words, [words.join('')]];
-  // Few house numbers are mapped, and the street is better than nothing.
-  const hasHouseNumber = /^\d/.test(words[0]);
-  return hasHouseNumber ? [asTyped, [words.slice(1)]] : [asTyped];
-}
-
-function matchWords(index: PlaceIndex, words: string[], correctsErrors: boolean): WordMatches[] {
-  return words.map((word, wordIndex) => {
-    // A number is complete once another word follows it: "12 High Street" is not number 120.
-    const allowsCompletion = wordIndex === words.length - 1 || !hasDigit(word);
-    const matches = matchTerms(index.terms, word, allowsCompletion);
-    return matchPlaces(index, correctsErrors ? matches.concat(matchMistypedTerms(index.terms, word)) : matches);
-  });
+/** Corrects the words that match nothing, or every word if each matches something on its own. */
+function addCorrections(terms: string[], words: string[], reading: TermMatch[][]): TermMatch[][] {
+  const hasUnknownWord = reading.some((matches, wordIndex) => matches.length === 0 && !hasDigit(words[wordIndex]));
+  return reading.map((matches, wordIndex) =>
+    hasUnknownWord && matches.length > 0 ? matches : matches.concat(matchMistypedTerms(terms, words[wordIndex])),
+  );
 }
 
 function matchPlaces(
   { places, firstPostings, postingPlaces, postingRoles }: PlaceIndex,
   matches: TermMatch[],
+  isFirstWord: boolean,
 ): WordMatches {
   const placeIndexes = [];
   const qualities = new Float32Array(places.length);
@@ -71,7 +71,10 @@ function matchPlaces(
     for (let posting = firstPostings[termIndex]; posting < firstPostings[termIndex + 1]; posting++) {
       const placeIndex = postingPlaces[posting];
       const role = postingRoles[posting];
+      if (role === TERM_ROLES.addressDetail && isFirstWord) continue;
       if (role === TERM_ROLES.code && termQuality < 1) continue;
+      // "St" begins "stmaryscourt", but not as the last word of "St Mary's St".
+      if (role === TERM_ROLES.wholeName && !isFirstWord && places[placeIndex].wordCount > 1 && isCompletion) continue;
       const quality = role === TERM_ROLES.keyword ? termQuality * KEYWORD_QUALITY : termQuality;
       if (quality <= qualities[placeIndex]) continue;
       if (qualities[placeIndex] === 0) placeIndexes.push(placeIndex);
@@ -82,13 +85,12 @@ function matchPlaces(
   return { placeIndexes, qualities, roles };
 }
 
-function addScores(scores: Map<number, number>, index: PlaceIndex, words: WordMatches[], near: Coordinate): void {
+function addScores(scores: Map<number, number>, index: PlaceIndex, reading: TermMatch[][], near: Coordinate): void {
+  const words = reading.map((matches, wordIndex) => matchPlaces(index, matches, wordIndex === 0));
   for (const placeIndex of words[0].placeIndexes) {
     if (words.some(({ qualities }) => qualities[placeIndex] === 0)) continue;
     const { result, wordCount, importance } = index.places[placeIndex];
     const startsName = words[0].roles[placeIndex] >= TERM_ROLES.firstNameWord;
-    // A street's name finds the street, not each house on it.
-    if (result.kind === 'address' && !startsName) continue;
 
     let totalQuality = 0;
     let matchedWordCount = 0;

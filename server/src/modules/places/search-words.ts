@@ -1,30 +1,29 @@
 const ABBREVIATIONS = new Map(
   Object.entries({
-    av: ['avenue'],
-    ave: ['avenue'],
-    cl: ['close'],
-    cres: ['crescent'],
-    ct: ['court'],
-    ctr: ['centre'],
-    center: ['centre'],
-    dr: ['drive'],
-    est: ['estate'],
-    gdns: ['gardens'],
-    gr: ['grove'],
-    gt: ['great'],
-    hosp: ['hospital'],
-    ind: ['industrial'],
-    ln: ['lane'],
-    mt: ['mount'],
-    pk: ['park'],
-    pl: ['place'],
-    rd: ['road'],
-    sch: ['school'],
-    sq: ['square'],
-    st: ['street', 'saint'],
-    stn: ['station'],
-    terr: ['terrace'],
-    uni: ['university'],
+    av: 'avenue',
+    ave: 'avenue',
+    cl: 'close',
+    cres: 'crescent',
+    ct: 'court',
+    ctr: 'centre',
+    center: 'centre',
+    dr: 'drive',
+    est: 'estate',
+    gdns: 'gardens',
+    gr: 'grove',
+    gt: 'great',
+    hosp: 'hospital',
+    ind: 'industrial',
+    ln: 'lane',
+    mt: 'mount',
+    pk: 'park',
+    pl: 'place',
+    rd: 'road',
+    sch: 'school',
+    sq: 'square',
+    stn: 'station',
+    terr: 'terrace',
+    uni: 'university',
   }),
 );
 
@@ -39,16 +38,13 @@ export function splitWords(text: string): string[] {
   return folded.match(/[\p{Letter}\p{Number}]+/gu) ?? [];
 }
 
-/** The words that `word` may be short for. */
-export function expandAbbreviation(word: string): string[] {
-  return ABBREVIATIONS.get(word) ?? [];
-}
-
-/** The words that an abbreviation in a name is short for. Only at the end of one is "St" a street. */
-export function expandNameWord(words: string[], index: number): string[] {
-  if (words[index] !== 'st') return expandAbbreviation(words[index]);
+/** The word at `index` and what it may be short for. "St" is a saint at the start and a street at the end. */
+export function listWordForms(words: string[], index: number): string[] {
+  const word = words[index];
+  const fullWord = ABBREVIATIONS.get(word);
+  if (word !== 'st') return fullWord ? [word, fullWord] : [word];
   if (index === 0) return ['saint'];
-  return index === words.length - 1 ? ['street'] : expandAbbreviation('st');
+  return index === words.length - 1 ? ['street'] : ['saint', 'street'];
 }
 
 export function hasDigit(word: string): boolean {

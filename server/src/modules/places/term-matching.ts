@@ -1,4 +1,4 @@
-import { expandAbbreviation, hasDigit } from './search-words.js';
+import { hasDigit, listWordForms } from './search-words.js';
 
 export interface TermMatch {
   termIndex: number;
@@ -11,13 +11,18 @@ const MIN_CORRECTED_LENGTH = 4;
 const MIN_TWICE_CORRECTED_LENGTH = 8;
 const MAX_CORRECTED_LENGTH = 30;
 
-/** The terms that equal `word`, that it abbreviates or, if `allowsCompletion`, that it begins. */
-export function matchTerms(terms: string[], word: string, allowsCompletion: boolean): TermMatch[] {
-  const matches: TermMatch[] = [word, ...expandAbbreviation(word)].flatMap((term) => {
+/** The terms that a word of the query equals, abbreviates or begins. */
+export function matchTerms(terms: string[], words: string[], wordIndex: number): TermMatch[] {
+  const word = words[wordIndex];
+  const matchExactly = (term: string, quality: number): TermMatch[] => {
     const termIndex = findLowerBound(terms, term);
-    return terms[termIndex] === term ? [{ termIndex, quality: 1, isCompletion: false }] : [];
-  });
-  if (!allowsCompletion) return matches;
+    return terms[termIndex] === term ? [{ termIndex, quality, isCompletion: false }] : [];
+  };
+  const matches = listWordForms(words, wordIndex).flatMap((form) => matchExactly(form, 1));
+  // People say "St Mary's Street" for "St Mary Street".
+  if (word.length >= MIN_CORRECTED_LENGTH && word.endsWith('s')) matches.push(...matchExactly(word.slice(0, -1), 0.85));
+  // A number is complete once another word follows it: "12 High Street" is not number 120.
+  if (hasDigit(word) && wordIndex < words.length - 1) return matches;
 
   for (let termIndex = findLowerBound(terms, word); terms.at(termIndex)?.startsWith(word); termIndex++) {
     const typedShare = word.length / terms[termIndex].length;

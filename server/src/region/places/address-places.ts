@@ -48,13 +48,13 @@ export function listPostcodePlaces(features: OsmFeature[], localities: Locality[
   return [...groupByKey(features, readPostcode)].map(([postcode, members]) => {
     const position = findMiddlePoint(members);
     const street = members.map(({ tags }) => tags['addr:street']).find(Boolean);
-    const area = [street, findLocalityNames(localities, position).at(0)].filter(Boolean).join(', ');
+
     return {
       result: {
         id: `postcode/${postcode}`,
         kind: 'postcode',
         label: postcode,
-        description: formatDescription('Postcode', area),
+        description: formatDescription('Postcode', street, findLocalityNames(localities, position).at(0)),
         ...position,
       },
       names: [postcode],

@@ -3,7 +3,7 @@ import type { IndexedPlace } from '../../modules/places/place-index.js';
 import type { Stop } from '../../modules/stops/schemas.js';
 import type { OsmData } from '../osm/osm-data.js';
 import { listAddressPlaces, listPostcodePlaces } from './address-places.js';
-import { createLocalityPlace, listLocalities } from './localities.js';
+import { createLocalityPlace, listLocalities, listStopLocalities } from './localities.js';
 import { listFeatures } from './osm-features.js';
 import { listPointsOfInterest } from './points-of-interest.js';
 import { listStopPlaces } from './stop-places.js';
@@ -13,7 +13,8 @@ import { listStreetPlaces } from './street-places.js';
 export function extractPlaces(osm: OsmData, boundary: Boundary, stops: Stop[]): IndexedPlace[] {
   const features = listFeatures(osm);
   // A locality just outside the boundary can still describe a street inside it.
-  const localities = listLocalities(features);
+  const mappedLocalities = listLocalities(features);
+  const localities = [...mappedLocalities, ...listStopLocalities(stops, mappedLocalities)];
   const insideFeatures = features.filter((feature) => containsCoordinate(boundary, feature));
   const stations = stops.filter(({ type }) => type === 'station');
   return [

@@ -1,6 +1,8 @@
 import { computeDistanceM, type Coordinate } from '../../geo/index.js';
 import type { IndexedPlace } from '../../modules/places/place-index.js';
-import { listNames, type OsmFeature } from './osm-features.js';
+import { splitWords } from '../../modules/places/search-words.js';
+import type { Stop } from '../../modules/stops/schemas.js';
+import { computeCentre, groupByKey, listNames, type OsmFeature } from './osm-features.js';
 
 interface LocalityType {
   category: string;
@@ -20,6 +22,7 @@ const LOCALITY_TYPES = new Map<string | undefined, LocalityType>(
     hamlet: { category: 'Hamlet', importance: 0.6, radiusM: 500 },
   }),
 );
+const STOP_LOCALITY_TYPE: LocalityType = { category: 'Area', importance: 0.7, radiusM: 400 };
 /** A point is in a locality up to this many times its radius away, if no other is nearer. */
 const MAX_RADIUS_MULTIPLE = 4;
 const MAX_DUPLICATE_DISTANCE_M = 2000;
@@ -43,6 +46,22 @@ export function listLocalities(features: OsmFeature[]): Locality[] {
   return localities;
 }
 
+/** The NaPTAN localities of `stops` that OpenStreetMap lacks, each at the centre of its stops. */
+export function listStopLocalities(stops: Stop[], mappedLocalities: Locality[]): Locality[] {
+  const getNameKey = (name: string) => splitWords(name).join('');
+  const mappedKeys = new Set(mappedLocalities.flatMap(({ name, tags }) => listNames(name, tags).map(getNameKey)));
+  return [...groupByKey(stops, ({ locality }) => locality)]
+    .filter(([name]) => !mappedKeys.has(getNameKey(name)))
+    .map(([name, nodes]) => ({
+      id: `locality/${name}`,
+      name,
+      tags: {},
+      nodes,
+      ...computeCentre(nodes),
+      ...STOP_LOCALITY_TYPE,
+    }));
+}
+
 /** The name of the locality that holds `coordinate`, then that of the nearest town if it differs. */
 export function findLocalityNames(localities: Locality[], coordinate: Coordinate): string[] {
   const nearby = localities
@@ -57,8 +76,9 @@ function isTown({ tags }: Locality): boolean {
   return tags.place === 'city' || tags.place === 'town';
 }
 
-/** Such as "Street · Maindee". */
-export function formatDescription(category: string, area: string | undefined): string {
+/** Such as "Pub · Church Road, Maindee". */
+export function formatDescription(category: string, ...areas: (string | undefined)[]): string {
+  const area = [...new Set(areas)].filter(Boolean).join(', ');
   return area ? `${category} · ${area}` : category;
 }
 

@@ -100,13 +100,13 @@ function createPlace(feature: OsmFeature, name: string, category: Category, loca
   const { id, lat, lon, tags, nodes } = feature;
   const localityNames = findLocalityNames(localities, feature);
   const street = tags['addr:street'];
-  const area = [street, localityNames.at(0)].filter(Boolean).join(', ');
+  const description = formatDescription(category.label, street, localityNames.at(0));
   return {
     result: {
       id,
       kind: 'pointOfInterest',
       label: name,
-      description: formatDescription(category.label, area),
+      description,
       lat,
       lon,
     },

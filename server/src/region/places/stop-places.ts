@@ -9,6 +9,9 @@ const STOP_TYPES = {
   parkride: { kind: 'parkride', category: 'Park & Ride', keywords: '', importance: 0.7 },
 } as const;
 
+/** Removing these from "Newport (S Wales) Rail Station" leaves what people type. */
+const STATION_QUALIFIERS = /\(.*\)|\b(rail |railway )?station$/gi;
+
 /** A stop gains importance with the routes that serve it, up to this many. */
 const ROUTE_BONUS = { maxRouteCount: 10, importance: 0.15 };
 
@@ -34,7 +37,7 @@ function createStopPlace(stop: Stop, hasNamesake: boolean, localities: Locality[
       lon,
       stopId: id,
     },
-    names: stop.type === 'station' ? [name, `${name} station`] : [name],
+    names: stop.type === 'station' ? [name, `${name.replace(STATION_QUALIFIERS, '')} station`] : [name],
     codes: [code, id],
     keywords: [category, keywords, indicator, street, directionLabel ?? '', ...localityNames],
     importance: importance + routeShare * ROUTE_BONUS.importance,
