@@ -1,0 +1,2 @@
+export const AccountScreen = () => null;
+export const SignInScreen = () => null;

@@ -1,0 +1,4 @@
+export const BookingDetailScreen = () => null;
+export const CommunityTransportScreen = () => null;
+export const NewBookingScreen = () => null;
+export const RegisterScreen = () => null;

@@ -1,0 +1,1 @@
+export const TripScreen = () => null;

@@ -1,0 +1,3 @@
+export const AboutScreen = () => null;
+export const InformationScreen = () => null;
+export const MoreScreen = () => null;

@@ -1,0 +1,3 @@
+export const LocationSearchScreen = () => null;
+export const PointPickerScreen = () => null;
+export const SavedPlacesScreen = () => null;

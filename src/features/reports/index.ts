@@ -1,0 +1,3 @@
+export const MyReportsScreen = () => null;
+export const ReportDamageScreen = () => null;
+export const ReportDetailScreen = () => null;

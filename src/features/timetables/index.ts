@@ -1,0 +1,3 @@
+export const RouteTimetableScreen = () => null;
+export const StopTimetableScreen = () => null;
+export const TimetablesScreen = () => null;

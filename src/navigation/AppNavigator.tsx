@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { ScreenParams, TabParams, TabRootParams } from './routes';
+import { DETAIL_SCREENS, FULL_SCREENS, TAB_ROOT_SCREENS, type ScreenTable } from './screens';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<ScreenParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+
+// Screens draw their own headers.
+const SCREEN_OPTIONS = { headerShown: false };
+const TAB_NAMES = Object.keys(TAB_ROOT_SCREENS) as (keyof TabRootParams)[];
+
+function renderScreens(screens: Partial<ScreenTable<keyof ScreenParams>>) {
+  // ScreenTable has already checked each component against its own parameters.
+  const entries = Object.entries(screens) as [keyof ScreenParams, ComponentType][];
+  return entries.map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />);
+}
+
+function TabStack({ rootName }: { rootName: keyof TabRootParams }) {
+  return (
+    <Stack.Navigator initialRouteName={rootName} screenOptions={SCREEN_OPTIONS}>
+      {renderScreens({ [rootName]: TAB_ROOT_SCREENS[rootName], ...DETAIL_SCREENS })}
+    </Stack.Navigator>
+  );
+}
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} backBehavior="history" tabBar={(props) => <TabBar {...props} />}>
+      {TAB_NAMES.map((name) => (
+        <Tab.Screen key={name} name={`${name}Tab`} options={{ title: name }}>
+          {() => <TabStack rootName={name} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function AppNavigator() {
+  return (
+    <Stack.Navigator initialRouteName="Tabs" screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {renderScreens({ ...FULL_SCREENS, ...DETAIL_SCREENS })}
+    </Stack.Navigator>
+  );
+}

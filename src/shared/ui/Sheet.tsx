@@ -1,0 +1,107 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePlatform } from '../platform/PlatformProvider';
+import { IconButton } from './IconButton';
+import { SHEET_ACCESSIBILITY_PROPS, SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
+import { useOpenSheetRegistration } from './SheetHost';
+import { Text } from './Text';
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+  /** A label above the title. */
+  eyebrow?: string;
+  subtitle?: string;
+  /** An icon button beside the close button. */
+  headerAction?: ReactNode;
+  /** False leaves what is behind the sheet undimmed and touchable, as a map should be. */
+  hasBackdrop?: boolean;
+  /** The largest share of the window that the sheet takes. Longer content scrolls. */
+  maxHeightFraction?: number;
+  /** Reports the height that the sheet covers, from the bottom of the window. */
+  onHeightChange?(height: number): void;
+  children: ReactNode;
+}
+
+/** A modal sheet as high as its content, above the tab bar. It is hidden while its screen is not focused. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  const isFocused = useIsFocused();
+  return isOpen && isFocused ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
+  const { onClose, title, eyebrow, subtitle, headerAction, hasBackdrop = true, maxHeightFraction = 0.9 } = props;
+  const { moveAccessibilityFocus } = usePlatform();
+  const navigation = useContext(NavigationContext);
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<View>(null);
+  const hasFocusedTitle = useRef(false);
+  useOpenSheetRegistration();
+
+  useEffect(() => modalRef.current?.present(), []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  function handleChange(index: number, position: number) {
+    if (index < 0) return;
+    props.onHeightChange?.(windowHeight - insets.top - position);
+    if (titleRef.current && !hasFocusedTitle.current) moveAccessibilityFocus(titleRef.current);
+    hasFocusedTitle.current = true;
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      {...SHEET_ACCESSIBILITY_PROPS}
+      topInset={insets.top}
+      maxDynamicContentSize={windowHeight * maxHeightFraction}
+      keyboardBlurBehavior="restore"
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      backdropComponent={hasBackdrop ? SheetBackdrop : undefined}
+      onChange={handleChange}
+      // The library also calls this after an unmount, which is not the traveller closing the sheet.
+      onDismiss={() => modalRef.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        {/* The content is rendered in a portal, outside its screen's context. */}
+        <NavigationContext value={navigation}>
+          <View
+            role="dialog"
+            aria-label={title}
+            aria-modal
+            onAccessibilityEscape={onClose}
+            className="gap-3 px-5"
+            style={{ paddingBottom: insets.bottom + 16 }}
+          >
+            <View className="flex-row items-start gap-2">
+              <View className="min-h-11 flex-1 justify-center">
+                {eyebrow ? <Text variant="label">{eyebrow}</Text> : null}
+                <View ref={titleRef} accessible role="heading" aria-level={2} tabIndex={-1}>
+                  <Text variant="title">{title}</Text>
+                </View>
+                {subtitle ? <Text variant="supporting">{subtitle}</Text> : null}
+              </View>
+              {headerAction}
+              <IconButton icon="close" label="Close" variant="filled" onPress={onClose} />
+            </View>
+            {props.children}
+          </View>
+        </NavigationContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
