@@ -62,3 +62,8 @@ export function warpPoint(point: Point, amplitudeM: number, wavelengthM: number)
     point[1] + amplitudeM * (0.6 * Math.sin(0.9 * u - 0.3 * v + 2) + 0.4 * Math.sin(2.1 * u + 1.3 * v)),
   ];
 }
+
+/** Returns a value in [-1, 1] that varies smoothly over distances of about `wavelengthM`. */
+export function sampleNoise(point: Point, wavelengthM: number): number {
+  return warpPoint(point, 1, wavelengthM)[0] - point[0];
+}

@@ -34,11 +34,13 @@ export function createCircle(center: Point, radiusM: number, vertexCount: number
 /** Returns an irregular polygon that roughly fills a `lengthM` by `widthM` rectangle at `pose`. */
 export function createParcel(pose: Pose, lengthM: number, widthM: number, random: Random): Point[] {
   const corners = createRectangle(pose, lengthM, widthM).map((corner) =>
-    interpolatePoint(corner, pose.point, random.getNumber(0, 0.2)),
+    interpolatePoint(corner, pose.point, random.getNumber(0, 0.28)),
   );
   return corners.flatMap((corner, index) => {
-    const edgePoint = interpolatePoint(corner, corners[(index + 1) % corners.length], random.getNumber(0.25, 0.75));
-    return [corner, interpolatePoint(edgePoint, pose.point, random.getNumber(-0.12, 0.12))];
+    const edgePoints = [random.getNumber(0.2, 0.45), random.getNumber(0.55, 0.8)].map((fraction) =>
+      interpolatePoint(corner, corners[(index + 1) % corners.length], fraction),
+    );
+    return [corner, ...edgePoints.map((point) => interpolatePoint(point, pose.point, random.getNumber(-0.2, 0.12)))];
   });
 }
 

@@ -23,12 +23,15 @@ export function samplePolyline(points: readonly Point[], intervalM: number): Pos
   return poses;
 }
 
-/** Returns a Catmull-Rom spline through `controlPoints`, with vertices at most `intervalM` apart. */
-export function createSpline(controlPoints: readonly Point[], intervalM: number): Point[] {
+/**
+ * Returns a smooth curve through `controlPoints`, with vertices at most `intervalM` apart.
+ * A small `maxHandleM` gives straights joined by bends instead of a continuous sweep.
+ */
+export function createSpline(controlPoints: readonly Point[], intervalM: number, maxHandleM = Infinity): Point[] {
   const subdivisionCount = 16;
   const curve = controlPoints.slice(1).flatMap((end, index) => {
     const start = controlPoints[index];
-    const handleM = measureDistance(start, end) / 3;
+    const handleM = Math.min(maxHandleM, measureDistance(start, end) / 3);
     const startHandle = movePoint(start, measureHeading(controlPoints[index - 1] ?? start, end), handleM);
     const endHandle = movePoint(end, measureHeading(start, controlPoints[index + 2] ?? end), -handleM);
     return Array.from({ length: subdivisionCount }, (_, step) =>
@@ -49,13 +52,17 @@ export function measureVertexHeading(points: readonly Point[], index: number): n
   return measureHeading(points[index - 1] ?? points[index], points[index + 1] ?? points[index]);
 }
 
-export function offsetPolyline(points: readonly Point[], leftM: number): Point[] {
-  return points.map((point, index) => movePoint(point, measureVertexHeading(points, index), 0, leftM));
+type VertexOffset = (point: Point, index: number) => number;
+
+export function offsetPolyline(points: readonly Point[], leftM: number | VertexOffset): Point[] {
+  return points.map((point, index) =>
+    movePoint(point, measureVertexHeading(points, index), 0, typeof leftM === 'number' ? leftM : leftM(point, index)),
+  );
 }
 
-/** Returns the polygon that extends `halfWidthM` to each side of `points`. */
-export function bufferPolyline(points: readonly Point[], halfWidthM: number): Point[] {
-  return [...offsetPolyline(points, halfWidthM), ...offsetPolyline(points, -halfWidthM).reverse()];
+/** Returns the polygon that extends to each side of `points`. */
+export function bufferPolyline(points: readonly Point[], getHalfWidthM: VertexOffset): Point[] {
+  return [...offsetPolyline(points, getHalfWidthM), ...offsetPolyline(points.toReversed(), getHalfWidthM)];
 }
 
 export function findNearestIndex(points: readonly Point[], target: Point): number {

@@ -2,15 +2,15 @@ import type { Tags } from '../feature.js';
 import { OccupancyGrid } from '../geometry/occupancy-grid.js';
 import { interpolatePoint } from '../geometry/point.js';
 import { findDistrict } from '../skeleton/districts.js';
-import { RIVER, RIVER_WIDTH_M } from '../skeleton/landscape.js';
-import { MAPPED_RAILWAY } from '../town/linear-features.js';
+import { RIVER, RIVER_MAX_WIDTH_M } from '../skeleton/landscape.js';
+import { MAPPED_RAILWAY } from '../skeleton/railway.js';
 import { isMainRoad, isRoundabout } from '../town/street-classes.js';
 import type { Street, StreetNode } from '../town/street-network.js';
 
 /** Splits `streets` into OpenStreetMap ways wherever a bridge or a speed limit begins or ends. */
 export function splitIntoWays(streets: Street[]): Street[] {
   const spanned = new OccupancyGrid(4);
-  spanned.fillPolyline(RIVER, RIVER_WIDTH_M + 14);
+  spanned.fillPolyline(RIVER, RIVER_MAX_WIDTH_M + 4);
   spanned.fillPolyline(MAPPED_RAILWAY, 28);
 
   return streets.flatMap((street) => {

@@ -13,7 +13,7 @@ const BOUNDARY_CORNERS: Point[] = [
 /** An anticlockwise ring whose last vertex repeats the first. */
 export const BOUNDARY = createSpline(BOUNDARY_CORNERS, 140).map((point) => warpPoint(point, 70, 800));
 
-export const RIVER_WIDTH_M = 38;
+export const RIVER_MAX_WIDTH_M = 58;
 
 // prettier-ignore
 export const RIVER = createSpline([
@@ -37,4 +37,15 @@ export const HILLS: { name: string; point: Point; heightM: number; radiusM: numb
   { name: 'Gallows Hill', point: [-700, -2900], heightM: 55, radiusM: 1100 },
   { name: 'Cold Knoll', point: [4200, 2300], heightM: 42, radiusM: 900 },
   { name: 'Stoke Top', point: [-3900, -1700], heightM: 36, radiusM: 800 },
+];
+
+/** The fields within each radius are woodland. */
+// prettier-ignore
+export const WOODS: { name: string; point: Point; radiusM: number }[] = [
+  { name: 'Beacon Wood', point: [600, 2850], radiusM: 400 },
+  { name: 'Fox Covert', point: [-2300, 2050], radiusM: 380 },
+  { name: 'Gallows Wood', point: [-450, -2900], radiusM: 420 },
+  { name: 'Stoke Great Wood', point: [-3850, -1300], radiusM: 430 },
+  { name: "Prior's Coppice", point: [2800, 2050], radiusM: 300 },
+  { name: 'Grange Spinney', point: [3400, -420], radiusM: 280 },
 ];

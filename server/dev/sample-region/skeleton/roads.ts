@@ -26,18 +26,19 @@ export const ROUNDABOUTS: { point: Point; radiusM: number; highway: string }[] =
   { point: [-2000, -1800], radiusM: 36, highway: 'trunk' },
 ];
 
-/** A dual carriageway. Every point except the ends of the map is a roundabout or shapes the curve between two. */
+/** A dual carriageway. */
 // prettier-ignore
 export const BYPASS: RoadPlan = {
   tags: { highway: 'trunk', name: 'Wrenbridge Bypass', ref: 'A6190', maxspeed: '60 mph', oneway: 'yes', sidewalk: 'no' },
-  points: [[-680, 2450], [350, 2540], [1420, 2230], [2250, 1780], [2750, 1060], [2850, 300], [2560, -650], [2350, -1700], [1500, -2330], [330, -2450], [-950, -2380], [-2000, -1800]],
+  points: [[-3300, 4600], [-2500, 3550], [-1600, 2650], [-680, 2450], [350, 2540], [1420, 2230], [2250, 1780], [2750, 1060], [2850, 300], [2560, -650], [2350, -1700], [1500, -2330], [330, -2450], [-950, -2380], [-2000, -1800], [-2900, -1650], [-4100, -1950], [-5600, -2000]],
 };
 
 // prettier-ignore
 export const TOWN_ROADS: RoadPlan[] = [
   // The inner ring and the medieval streets inside it.
-  { tags: { highway: 'primary', name: 'Castle Way', ref: 'A5140', lanes: '4' }, points: [[-520, 60], [-420, 310], [-120, 450], [220, 420], [430, 310], [520, 120]] },
-  { tags: { highway: 'primary', name: 'Wharf Road', ref: 'A5141' }, points: [[-520, 60], [-440, -160], [-200, -262], [40, -290], [330, -290], [490, -130], [520, 120]] },
+  { tags: { highway: 'primary', name: 'Castle Way', ref: 'A5140', lanes: '4' }, points: [[-520, 60], [-445, 270], [-370, 385], [-120, 440], [60, 405], [220, 420], [430, 310], [470, 245], [520, 120]] },
+  { tags: { highway: 'primary', name: 'Wharf Road', ref: 'A5141' }, points: [[40, -290], [210, -335], [400, -325], [455, -180], [545, -30], [520, 120]] },
+  { tags: { highway: 'tertiary', name: 'Castle Street' }, points: [[-520, 60], [-480, -90], [-470, -255], [-300, -285], [-130, -265], [40, -290]] },
   { tags: { highway: 'tertiary', name: 'Corporation Street', maxspeed: '20 mph' }, points: [[-445, 270], [-220, 228], [-20, 240], [200, 215], [470, 245]] },
   { tags: { highway: 'unclassified', name: 'Westgate', maxspeed: '20 mph' }, points: [[-520, 60], [-390, 48], [-270, 15]] },
   { tags: { highway: 'pedestrian', name: 'High Street', bicycle: 'yes' }, points: [[-270, 15], [-130, 28], [0, 0], [110, 12], [220, 48]] },
@@ -71,13 +72,13 @@ export const TOWN_ROADS: RoadPlan[] = [
 // prettier-ignore
 export const COUNTRY_LANES: RoadPlan[] = [
   { tags: { highway: 'tertiary', name: 'Wrenning Lane' }, points: [[-3450, 1340], [-3650, 800], [-3700, 250], [-3520, -300], [-3550, -800], [-3300, -1500], [-3330, -2000], [-3200, -2450], [-2950, -3100], [-3050, -3800], [-2700, -4600]] },
-  { tags: { highway: 'tertiary', name: 'Wold Road' }, points: [[-3450, 1340], [-3300, 1900], [-2850, 2450], [-2150, 2700], [-1500, 3050], [-800, 3060]] },
-  { tags: { highway: 'tertiary', name: 'Harby Lane' }, points: [[-800, 3060], [0, 3250], [800, 3100], [1450, 3150], [1950, 2920], [2600, 2650], [3300, 2200], [3850, 1400]] },
+  { tags: { highway: 'tertiary', name: 'Wold Road' }, points: [[-3450, 1340], [-3300, 1900], [-2850, 2450], [-2150, 2700], [-1800, 3400], [-1300, 3650], [-1080, 3900]] },
+  { tags: { highway: 'unclassified', name: 'Harby Lane' }, points: [[-800, 3060], [-200, 3000], [100, 3300], [800, 3100], [1450, 3200], [1950, 2920], [2500, 2900], [2750, 2450], [3300, 2200], [3750, 2050], [3850, 1400]] },
   { tags: { highway: 'tertiary', name: 'Ferry Lane' }, points: [[3850, 1400], [3950, 700], [3750, 0], [3950, -700], [4150, -1300], [4050, -1900], [3800, -2400]] },
   { tags: { highway: 'unclassified', name: 'Gallows Lane' }, points: [[3050, -2060], [2800, -2650], [2150, -3050], [1300, -3100], [350, -3150], [-600, -3350], [-1500, -3050], [-2300, -3150], [-2950, -3100]] },
   { tags: { highway: 'unclassified', name: 'Water Lane' }, points: [[-1400, -1350], [-1900, -1050], [-2500, -950], [-3000, -700], [-3550, -750], [-4300, -550], [-4900, -850], [-5600, -750]] },
   { tags: { highway: 'unclassified', name: 'Drovers Lane' }, points: [[-2850, 2450], [-3300, 3000], [-4100, 3300], [-4500, 3900], [-5200, 4600]] },
-  { tags: { highway: 'unclassified', name: 'Hollow Lane' }, points: [[-4300, -550], [-4400, -1300], [-4150, -2000], [-4000, -2700]] },
+  { tags: { highway: 'unclassified', name: 'Hollow Lane' }, points: [[-4300, -550], [-4450, -1300], [-4300, -1750], [-4350, -2300], [-4000, -2700]] },
   { tags: { highway: 'unclassified', name: 'Grange Lane' }, points: [[2850, 300], [3300, 280], [3780, 150], [4500, 50], [5000, -350], [5600, -300]] },
   { tags: { highway: 'unclassified', name: 'Long Lane' }, points: [[3300, 2200], [3900, 2750], [4300, 3500], [5200, 4000], [5600, 4600]] },
   { tags: { highway: 'unclassified', name: 'Sandpit Lane' }, points: [[-1550, 1830], [-1800, 2250], [-2150, 2700]] },
@@ -93,10 +94,10 @@ export const PATHS: RoadPlan[] = [
   { tags: { highway: 'cycleway', name: 'College Greenway', foot: 'designated', surface: 'asphalt' }, points: [[-250, -470], [-240, -830], [-220, -1200], [-160, -1680], [-120, -2100]] },
   { tags: { highway: 'bridleway', name: 'Ridge Way', surface: 'compacted' }, points: [[-2600, 750], [-2650, 1400], [-2500, 2000], [-2550, 2580]] },
   { tags: { highway: 'bridleway', surface: 'dirt' }, points: [[-2500, -950], [-2650, -1500], [-2700, -2050]] },
-  { tags: { highway: 'track', surface: 'gravel' }, points: [[3250, 1320], [3100, 1850], [3000, 2420]] },
+  { tags: { highway: 'track', surface: 'gravel' }, points: [[3250, 1320], [3100, 1850], [3050, 2320]] },
   { tags: { highway: 'track', surface: 'gravel' }, points: [[-3650, 800], [-4300, 950], [-4500, 1520]] },
   { tags: { highway: 'footway', designation: 'public_footpath' }, points: [[3300, 280], [3400, 800], [3700, 1380]] },
-  { tags: { highway: 'footway', designation: 'public_footpath' }, points: [[-3550, -1000], [-3900, -1400], [-4300, -1600]] },
-  { tags: { highway: 'footway', designation: 'public_footpath' }, points: [[100, 1980], [250, 2600], [300, 3220]] },
+  { tags: { highway: 'footway', designation: 'public_footpath' }, points: [[-3550, -1000], [-3900, -1400], [-4370, -1550]] },
+  { tags: { highway: 'footway', designation: 'public_footpath' }, points: [[100, 1980], [200, 2600], [300, 3240]] },
   { tags: { highway: 'footway', designation: 'public_footpath' }, points: [[900, -2050], [1100, -2650], [1000, -3110]] },
 ];

@@ -13,7 +13,7 @@ export interface SitePlan {
 export const PARKS: SitePlan[] = [
   { point: [-980, -260], shape: [480, 400, 15], tags: { leisure: 'park', name: 'Abbey Park' } },
   { point: [300, 1130], shape: [380, 290, -6], tags: { leisure: 'park', name: 'Victoria Park' } },
-  { point: [-270, -110], shape: [170, 130, -15], tags: { leisure: 'park', name: 'Castle Gardens' } },
+  { point: [-270, -150], shape: [220, 170, -10], tags: { leisure: 'park', name: 'Castle Gardens' } },
   { point: [820, -520], shape: [430, 220, 50], tags: { leisure: 'park', name: 'Mill Meadows' } },
   { point: [-1650, 1300], shape: [360, 250, 60], tags: { leisure: 'park', name: 'Foxhills Park' } },
   { point: [1500, 1400], shape: [330, 220, -25], tags: { leisure: 'park', name: 'Priory Fields' } },
@@ -31,21 +31,18 @@ export const OPEN_LAND: SitePlan[] = [
   { point: [-1080, 600], shape: [200, 130, -15], tags: { landuse: 'allotments', name: "St Anne's Allotments" } },
   { point: [1080, 820], shape: [210, 140, -10], tags: { landuse: 'allotments', name: 'Eastfield Allotments' } },
   { point: [-780, -830], shape: [240, 130, 28], tags: { landuse: 'allotments' } },
+  { point: [390, 655], shape: [520, 75, 0], tags: { landuse: 'railway' } },
+  { point: [0, 0], shape: [95, 62, 4], tags: { place: 'square', name: 'Market Place' } },
   { point: [-1700, -2650], shape: [900, 480, -20], tags: { leisure: 'golf_course', name: 'Wrenbridge Golf Club' } },
-  { point: [550, 2860], shape: [1150, 380, -5], tags: { natural: 'wood', name: 'Beacon Wood' } },
-  { point: [-2300, 2120], shape: [800, 520, 55], tags: { natural: 'wood', name: 'Fox Covert' } },
-  { point: [-450, -2870], shape: [1000, 560, 8], tags: { natural: 'wood', name: 'Gallows Wood' } },
-  { point: [-3850, -1550], shape: [850, 520, 80], tags: { natural: 'wood', name: 'Stoke Great Wood' } },
-  { point: [2800, 2050], shape: [620, 380, -40], tags: { natural: 'wood', name: "Prior's Coppice" } },
-  { point: [3400, -420], shape: [620, 420, 100], tags: { natural: 'wood', name: 'Grange Spinney' } },
-  { point: [-1230, 2250], shape: [520, 260, 10], tags: { natural: 'wood', name: 'Sandpit Plantation' } },
 ];
 
 // prettier-ignore
 export const LAKES: SitePlan[] = [
   { point: [-2480, -530], shape: [680, 330, -10], tags: { natural: 'water', water: 'lake', name: 'Wrenning Water' } },
   { point: [2150, -560], shape: [430, 220, 110], tags: { natural: 'water', water: 'lake', name: 'Heron Lake' } },
-  { point: [-1070, -330], shape: [130, 60, 30], tags: { natural: 'water', water: 'pond', name: 'Abbey Pool' } },
+  { point: [-3050, -380], shape: [300, 170, 40], tags: { natural: 'water', water: 'lake' } },
+  { point: [2330, -330], shape: [200, 130, 20], tags: { natural: 'water', water: 'lake' } },
+  { point: [-1010, -290], shape: [130, 60, 30], tags: { natural: 'water', water: 'pond', name: 'Abbey Pool' } },
 ];
 
 /** Grounds with a group of buildings and a drive. */
@@ -74,6 +71,7 @@ export const LANDMARKS: SitePlan[] = [
   { point: [300, 10], shape: [42, 34, 4], tags: { amenity: 'theatre', name: 'Corn Exchange Theatre' } },
   { point: [-370, 10], shape: [44, 28, -14], tags: { tourism: 'museum', name: 'Wrenbridge Museum' } },
   { point: [110, 262], shape: [90, 22, -7], tags: { amenity: 'bus_station', name: 'Wrenbridge Bus Station' } },
+  { point: [-285, -125], shape: [38, 32, 20], tags: { historic: 'castle', name: 'Wrenbridge Castle' } },
   { point: [200, -255], shape: [60, 34, 0], tags: { amenity: 'cinema', name: 'The Regal' } },
   { point: [3130, -2170], shape: [30, 12, 0], tags: { amenity: 'place_of_worship', religion: 'christian', name: 'All Saints Church' } },
 ];

@@ -16,7 +16,7 @@ export const NAME_VOCABULARIES: Record<DistrictStyle, NameVocabulary> = {
     stems:
       splitWords(`Sheep, Silver, Castle, Friar, Church, St Mary's, Corn, Market, Guildhall, Butcher, Cooper, Glover,
       Swan, Angel, Bell, Crown, Fish, Gold, Salt, Wool, Chantry, Almshouse, Bakehouse, Pump, Cross, Broad, Finkle, Horsefair,
-      Saddler, Mercer, Draper, Vine, Cock, Lamb, Star, Dolphin, Minster, Tithe, Bull, Conduit, Fleece, Woolpack, Dyer, Well,
+      Saddler, Mercer, Draper, Vine, Lamb, Star, Dolphin, Minster, Tithe, Bull, Conduit, Fleece, Woolpack, Dyer, Well,
       Chapel, King, Queen, George, Talbot, Mitre, St John's, St Peter's, Hatter, Cutler, Barley, Pepper, Honey, Goose`),
     throughSuffixes: ['Street', 'Street', 'Lane', 'Row'],
     deadEndSuffixes: ['Yard', 'Court', 'Place'],

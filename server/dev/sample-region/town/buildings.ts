@@ -23,7 +23,7 @@ interface PlotRule {
 
 // prettier-ignore
 const PLOT_RULES: Record<DistrictStyle, PlotRule> = {
-  medieval: { frontageM: [10, 26], depthM: [11, 22], setbackM: [6, 6.8], gapM: [0.5, 1.5], wingProbability: 0.45, building: 'yes' },
+  medieval: { frontageM: [8, 28], depthM: [12, 30], setbackM: [5.5, 6], gapM: [0, 1], wingProbability: 0.45, building: 'yes' },
   victorian: { frontageM: [26, 62], depthM: [10, 12], setbackM: [7.5, 7.5], gapM: [1.5, 3], wingProbability: 0, building: 'terrace' },
   interwar: { frontageM: [14, 17], depthM: [8, 10], setbackM: [12, 13], gapM: [4, 6], wingProbability: 0.08, building: 'semidetached_house' },
   estate: { frontageM: [9, 17], depthM: [8, 10], setbackM: [8, 12], gapM: [2.5, 5], wingProbability: 0.25, building: 'house' },
@@ -92,7 +92,7 @@ function placeRow(street: Street, poses: Pose[], side: number, occupied: Occupan
   return row;
 }
 
-function createWingedFootprint(pose: Pose, frontageM: number, depthM: number, random: Random): Point[] {
+export function createWingedFootprint(pose: Pose, frontageM: number, depthM: number, random: Random): Point[] {
   const x = (frontageM / 2) * random.pickItem([1, -1]);
   const y = depthM / 2;
   const notchX = x * random.getNumber(-0.3, 0.3);

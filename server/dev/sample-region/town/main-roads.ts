@@ -2,11 +2,12 @@ import type { Tags } from '../feature.js';
 import { measureDistance, measureHeading, movePoint, type Point, warpPoint } from '../geometry/point.js';
 import { closeRing, createCircle } from '../geometry/polygon.js';
 import { createSpline, offsetPolyline } from '../geometry/polyline.js';
-import { RIVER, RIVER_WIDTH_M } from '../skeleton/landscape.js';
+import { RIVER, RIVER_MAX_WIDTH_M } from '../skeleton/landscape.js';
 import { BYPASS, COUNTRY_LANES, PATHS, ROUNDABOUTS, TOWN_ROADS } from '../skeleton/roads.js';
 import type { StreetNetwork } from './street-network.js';
 
 const VERTEX_INTERVAL_M = 19;
+const BEND_LENGTH_M = 45;
 const SNAP_RADIUS_M = 110;
 const CARRIAGEWAY_OFFSET_M = 9;
 
@@ -23,13 +24,13 @@ export function addMainRoads(network: StreetNetwork): void {
   addRoad(network, offsetPolyline(bypass.toReversed(), CARRIAGEWAY_OFFSET_M), BYPASS.tags);
 
   for (const { points, tags } of TOWN_ROADS) {
-    addRoad(network, createSpline(snapEnds(network, points), VERTEX_INTERVAL_M), tags);
+    addRoad(network, createSpline(snapEnds(network, points), VERTEX_INTERVAL_M, BEND_LENGTH_M), tags);
   }
   for (const { points, tags } of COUNTRY_LANES) {
     addRoad(network, createSpline(snapEnds(network, addBends(points)), VERTEX_INTERVAL_M), tags);
   }
 
-  const southBank = offsetPolyline(RIVER, -(RIVER_WIDTH_M / 2 + 16));
+  const southBank = offsetPolyline(RIVER, -(RIVER_MAX_WIDTH_M / 2 + 12));
   addRoad(network, southBank, {
     highway: 'cycleway',
     name: RIVERSIDE_PATH_NAME,
@@ -43,8 +44,8 @@ export function addMainRoads(network: StreetNetwork): void {
 
 /** Country lanes follow old field edges, so they bend between their control points. */
 function addBends(points: Point[]): Point[] {
-  const innerPoints = createSpline(points, 150).slice(1, -1);
-  return [points[0], ...innerPoints.map((point) => warpPoint(point, 30, 520)), ...points.slice(-1)];
+  const innerPoints = createSpline(points, 130, BEND_LENGTH_M).slice(1, -1);
+  return [points[0], ...innerPoints.map((point) => warpPoint(point, 42, 800)), ...points.slice(-1)];
 }
 
 function snapEnds(network: StreetNetwork, points: Point[]): Point[] {

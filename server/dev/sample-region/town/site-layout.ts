@@ -1,24 +1,10 @@
 import { createAreaFeature, type Feature, type Tags } from '../feature.js';
-import {
-  convertToRadians,
-  interpolatePoint,
-  measureDistance,
-  movePoint,
-  type Point,
-  type Pose,
-} from '../geometry/point.js';
-import {
-  closeRing,
-  createCircle,
-  createParcel,
-  createRectangle,
-  placePolygon,
-  type Polygon,
-} from '../geometry/polygon.js';
+import { convertToRadians, movePoint, type Point, type Pose } from '../geometry/point.js';
+import { closeRing, createCircle, createParcel, createRectangle, placePolygon } from '../geometry/polygon.js';
 import { createSpline } from '../geometry/polyline.js';
 import type { Random } from '../random.js';
 import { STATIONS } from '../skeleton/railway.js';
-import { CAMPUSES, CAR_PARKS, LAKES, LANDMARKS, OPEN_LAND, PARKS, type SitePlan } from '../skeleton/sites.js';
+import { CAMPUSES, CAR_PARKS, LAKES, LANDMARKS, OPEN_LAND, type SitePlan } from '../skeleton/sites.js';
 import { hasFrontage } from './street-classes.js';
 import type { StreetNetwork } from './street-network.js';
 
@@ -28,7 +14,7 @@ function getPose({ point, shape }: SitePlan): Pose {
   return { point, heading: convertToRadians(shape[2]) };
 }
 
-function createOutline(site: SitePlan, random: Random): Point[] {
+export function createOutline(site: SitePlan, random: Random): Point[] {
   return createParcel(getPose(site), site.shape[0], site.shape[1], random);
 }
 
@@ -38,7 +24,6 @@ export function layOutSites(network: StreetNetwork, random: Random): Feature[] {
     addAccess(network, station.point, { highway: 'footway' });
   for (const { point } of CAR_PARKS) addAccess(network, point, { highway: 'service' });
   return [
-    ...PARKS.map((site) => createAreaFeature(createOutline(site, random), site.tags)),
     ...OPEN_LAND.map((site) => createAreaFeature(createOutline(site, random), site.tags)),
     ...LAKES.map((site) => createAreaFeature(createShoreline(site, random), site.tags)),
     ...CAMPUSES.flatMap((site) => layOutCampus(network, site, random)),
@@ -62,50 +47,43 @@ function createShoreline(site: SitePlan, random: Random): Point[] {
   return createSpline(closeRing(placePolygon(getPose(site), offsets)), 15).slice(1);
 }
 
-/** A spine block with wings on alternate sides, a smaller annexe, and a playing field or car park. */
+/** A rectangle within a site: its centre, length and width as fractions of the site's length and width. */
+type Block = [x: number, y: number, length: number, width: number];
+
+// prettier-ignore
+const CAMPUS_LAYOUTS = {
+  wards: [[0, 0.1, 0.7, 0.09], [-0.28, 0.25, 0.08, 0.22], [-0.12, 0.25, 0.08, 0.22], [0.04, 0.25, 0.08, 0.22], [0.24, 0.23, 0.2, 0.18], [-0.24, -0.08, 0.24, 0.28], [-0.28, -0.31, 0.14, 0.1]],
+  quadrangle: [[-0.1, 0.3, 0.44, 0.09], [-0.28, 0.13, 0.08, 0.26], [0.08, 0.18, 0.08, 0.16], [-0.22, -0.1, 0.2, 0.2], [0.26, 0.22, 0.16, 0.2]],
+  sheds: [[0.12, 0.24, 0.46, 0.28], [-0.26, 0.12, 0.22, 0.44]],
+} satisfies Record<string, Block[]>;
+
+function chooseLayout({ amenity }: Tags): Block[] {
+  if (amenity === 'hospital') return CAMPUS_LAYOUTS.wards;
+  return amenity ? CAMPUS_LAYOUTS.quadrangle : CAMPUS_LAYOUTS.sheds;
+}
+
+/** Returns the grounds, the buildings, and a playing field or car park. */
 function layOutCampus(network: StreetNetwork, site: SitePlan, random: Random): Feature[] {
   const [lengthM, widthM] = site.shape;
   const { point, heading } = getPose(site);
-  const createBlock = (x: number, y: number, lengthRatio: number, widthRatio: number) =>
+  const mirror = random.pickItem([1, -1]);
+  const createBlock = ([x, y, length, width]: Block) =>
     createRectangle(
-      { point: movePoint(point, heading, x * lengthM, y * widthM), heading },
-      lengthRatio * lengthM,
-      widthRatio * widthM,
+      { point: movePoint(point, heading, mirror * x * lengthM, y * widthM), heading },
+      length * lengthM,
+      width * widthM,
     );
-  const blocks = [
-    createBlock(-0.02, 0.16, 0.56, 0.1),
-    ...[-0.26, -0.04, 0.2].map((x) => createBlock(x, 0.27, random.getNumber(0.07, 0.13), 0.12)),
-    createBlock(-0.22, -0.16, 0.2, random.getNumber(0.14, 0.24)),
-  ];
   const groundTags: Tags = site.tags.amenity === 'school' ? { leisure: 'pitch' } : { amenity: 'parking' };
 
   addAccess(network, point, { highway: 'service' });
   return [
     createAreaFeature(createOutline(site, random), site.tags),
-    createAreaFeature(createBlock(0.2, -0.2, 0.3, 0.26), groundTags),
-    ...blocks.map((block) => createAreaFeature(block, { building: 'yes' })),
+    createAreaFeature(createBlock([0.17, -0.18, 0.36, 0.3]), groundTags),
+    ...chooseLayout(site.tags).map((block) => createAreaFeature(createBlock(block), { building: 'yes' })),
   ];
 }
 
-export function addAccess(network: StreetNetwork, point: Point, tags: Tags): void {
+function addAccess(network: StreetNetwork, point: Point, tags: Tags): void {
   const entrance = network.findNearest(point, ACCESS_RADIUS_M, hasFrontage);
   if (entrance && entrance.distanceM > 5) network.addStreet([entrance.point, point], tags);
-}
-
-/** Adds a perimeter walk to a park, and paths from the streets around it to its middle. */
-export function addParkPaths(network: StreetNetwork, outline: Polygon, center: Point, random: Random): void {
-  const entrances = outline
-    .flatMap((corner) => network.findNearest(corner, 90, hasFrontage) ?? [])
-    .map((hit) => hit.point);
-  const spacedEntrances = entrances.filter((entrance, index) =>
-    entrances.slice(0, index).every((other) => measureDistance(entrance, other) > 130),
-  );
-  if (spacedEntrances.length === 0) return;
-
-  const loop = outline.map((corner) => interpolatePoint(corner, center, random.getNumber(0.2, 0.42)));
-  network.addStreet(closeRing(createSpline(closeRing(loop), 15).slice(0, -1)), { highway: 'footway' });
-  for (const entrance of spacedEntrances) {
-    const bend = movePoint(interpolatePoint(entrance, center, 0.55), random.getNumber(0, 2 * Math.PI), 20);
-    network.addStreet(createSpline([entrance, bend, center], 15), { highway: 'footway' });
-  }
 }

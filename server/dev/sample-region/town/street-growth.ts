@@ -4,7 +4,7 @@ import { measureLength, measureVertexHeading } from '../geometry/polyline.js';
 import type { Random } from '../random.js';
 import { type District, findDistrict } from '../skeleton/districts.js';
 import { NAME_VOCABULARIES } from '../skeleton/street-names.js';
-import { GROWTH_RULES, type GrowthRule, ROUND_COUNT } from './growth-rules.js';
+import { GROWTH_RULES, type GrowthRule } from './growth-rules.js';
 import { hasFrontage } from './street-classes.js';
 import { listPoints, type Street } from './street-network.js';
 import { castRay, type GrowthContext, type Trace, traceStreet } from './street-tracer.js';
@@ -12,29 +12,33 @@ import { castRay, type GrowthContext, type Trace, traceStreet } from './street-t
 const ALLEY_REACH_M = 85;
 const NAME_ATTEMPT_COUNT = 30;
 
-/** Fills the districts with side streets, then links some of the dead ends with alleys. */
-export function growStreets(context: GrowthContext): void {
+/** Adds the side streets of one round of GROWTH_RULES to every district. */
+export function growStreets(context: GrowthContext, roundIndex: number): void {
   const { network, random } = context;
   const usedNames = new Set(network.streets.map((street) => street.tags.name));
-  const deadEnds: Street[] = [];
 
-  for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
-    // The iterator also visits the streets that this loop adds, so growth spreads outwards from the main roads.
-    for (const parent of network.streets) {
-      for (const origin of listOrigins(parent)) {
-        const district = findDistrict(origin.point);
-        const rule = district && GROWTH_RULES[district.style].at(roundIndex);
-        const heading = rule && chooseHeading(origin.heading, district, rule, random);
-        if (!district || !rule || heading === undefined) continue;
+  // The iterator also visits the streets that this loop adds, so growth spreads outwards from the main roads.
+  for (const parent of network.streets) {
+    for (const origin of listOrigins(parent)) {
+      const district = findDistrict(origin.point);
+      const rule = district && GROWTH_RULES[district.style].at(roundIndex);
+      if (!rule || !random.getBoolean(rule.startProbability)) continue;
+      const heading = chooseHeading(origin.heading, district, rule, random);
+      if (heading === undefined) continue;
 
-        const trace = traceStreet(context, { point: origin.point, heading }, district, rule);
-        if (measureLength(trace.points) < rule.lengthM[0]) continue;
-        const name = chooseName(trace, district, usedNames, random);
-        const street = network.addStreet(trace.points, { ...chooseTags(trace, district, roundIndex, random), name });
-        if (trace.isDeadEnd) deadEnds.push(street);
-      }
+      const trace = traceStreet(context, { point: origin.point, heading }, district, rule);
+      if (measureLength(trace.points) < rule.lengthM[0]) continue;
+      const name = chooseName(trace, district, usedNames, random);
+      network.addStreet(trace.points, { ...chooseTags(trace, district, roundIndex, random), name });
     }
   }
+}
+
+/** Links some of the dead ends to the street beyond them with a footway, a cycleway or steps. */
+export function addAlleys(context: GrowthContext): void {
+  const deadEnds = context.network.streets.filter(
+    (street) => hasFrontage(street) && street.nodes.at(-1)?.streets.length === 1,
+  );
   for (const street of deadEnds) addAlley(context, street);
 }
 
@@ -68,7 +72,7 @@ function chooseName(trace: Trace, district: District, usedNames: Set<string>, ra
 
 function chooseTags(trace: Trace, { style }: District, roundIndex: number, random: Random): Tags {
   if (style === 'industrial') return { highway: 'unclassified', maxspeed: '30 mph' };
-  if (style === 'medieval' && roundIndex >= 2 && random.getBoolean(0.4)) return { highway: 'pedestrian' };
+  if (style === 'medieval' && roundIndex >= 2) return { highway: random.pickItem(['pedestrian', 'service']) };
   const tags = { highway: 'residential', maxspeed: roundIndex === 0 && style !== 'medieval' ? '30 mph' : '20 mph' };
   // Contraflow cycling keeps every node reachable by bicycle, whichever streets become one-way.
   const isOneWay = (style === 'medieval' || style === 'victorian') && !trace.isDeadEnd && random.getBoolean(0.2);

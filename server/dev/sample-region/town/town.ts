@@ -1,18 +1,21 @@
 import type { Feature } from '../feature.js';
 import { OccupancyGrid } from '../geometry/occupancy-grid.js';
-import { computeCentroid, createCircle } from '../geometry/polygon.js';
+import { createCircle } from '../geometry/polygon.js';
 import type { Random } from '../random.js';
-import { RIVER, RIVER_WIDTH_M } from '../skeleton/landscape.js';
+import { RIVER, RIVER_MAX_WIDTH_M } from '../skeleton/landscape.js';
+import { MAPPED_RAILWAY } from '../skeleton/railway.js';
 import { ROUNDABOUTS } from '../skeleton/roads.js';
-import { PARKS } from '../skeleton/sites.js';
 import { placeBuildings } from './buildings.js';
-import { createFields, placeFarms } from './countryside.js';
+import { placeFarms } from './farms.js';
+import { createFields } from './fields.js';
+import { placeInfillSites } from './infill-sites.js';
 import { describeDistricts } from './land-use.js';
-import { createLinearFeatures, MAPPED_RAILWAY } from './linear-features.js';
+import { createLinearFeatures } from './linear-features.js';
 import { addMainRoads } from './main-roads.js';
-import { addParkPaths, layOutSites } from './site-layout.js';
+import { addParkPaths, layOutParks } from './parks.js';
+import { layOutSites } from './site-layout.js';
 import { isMainRoad, isPath } from './street-classes.js';
-import { growStreets } from './street-growth.js';
+import { addAlleys, growStreets } from './street-growth.js';
 import { listPoints, type Street, StreetNetwork } from './street-network.js';
 
 export interface Town {
@@ -20,42 +23,62 @@ export interface Town {
   features: Feature[];
 }
 
-/** Builds the skeleton, then grows side streets, buildings and fields in the ground that each stage leaves. */
+/** Builds the skeleton, then grows side streets, buildings and fields, each in the ground that the last stage leaves. */
 export function buildTown(random: Random): Town {
   const network = new StreetNetwork();
   addMainRoads(network);
-  const sites = layOutSites(network, random);
 
-  const obstacles = createObstacleGrid(network, sites, 4);
-  growStreets({ network, obstacles, random });
-  for (const park of sites.filter((site) => PARKS.some(({ tags }) => tags === site.tags))) {
-    addParkPaths(network, park.points, computeCentroid(park.points), random);
-  }
-  const farms = placeFarms(network, obstacles, random);
+  // Streets avoid `obstacles`. Buildings avoid `occupied`, which is finer and also holds the streets.
+  const obstacles = createCorridorGrid(network, 4);
+  const occupied = createCorridorGrid(network, 1.5);
+  const context = { network, obstacles, random };
+  const reserveAreas = (features: Feature[]) => {
+    fillAreas(obstacles, features);
+    fillAreas(occupied, features);
+    return features;
+  };
 
-  const occupied = createObstacleGrid(network, sites, 1.5);
-  for (const street of network.streets) occupied.fillPolyline(listPoints(street), getWidthM(street));
+  const sites = reserveAreas(layOutSites(network, random));
+  const parks = reserveAreas(layOutParks(context));
+  growStreets(context, 0);
+  fillStreets(occupied, network.streets);
+  const infillSites = reserveAreas(placeInfillSites(network.streets, occupied, random));
+
+  const filledStreetCount = network.streets.length;
+  for (const roundIndex of [1, 2, 3]) growStreets(context, roundIndex);
+  addAlleys(context);
+  for (const park of parks) addParkPaths(context, park.points);
+  const farms = placeFarms(context);
+  fillStreets(occupied, network.streets.slice(filledStreetCount));
+
   const buildings = placeBuildings(network.streets, occupied, random);
-  const districts = describeDistricts(buildings, random);
-
+  const builtAreas = [...describeDistricts(buildings, random), ...sites, ...parks, ...infillSites];
   const developed = new OccupancyGrid(10);
-  for (const { geometry, points } of [...districts, ...sites]) if (geometry === 'area') developed.fillPolygon(points);
+  fillAreas(developed, builtAreas);
   const fields = createFields(network, developed, random);
 
-  return { network, features: [...fields, ...districts, ...sites, ...farms, ...createLinearFeatures(), ...buildings] };
+  return { network, features: [...fields, ...builtAreas, ...farms, ...createLinearFeatures(random), ...buildings] };
 }
 
-function createObstacleGrid(network: StreetNetwork, sites: Feature[], cellSizeM: number): OccupancyGrid {
+/** Returns a grid of the river, the railway, the bypass and the roundabouts, with their verges. */
+function createCorridorGrid(network: StreetNetwork, cellSizeM: number): OccupancyGrid {
   const grid = new OccupancyGrid(cellSizeM);
-  grid.fillPolyline(RIVER, RIVER_WIDTH_M + 30);
-  grid.fillPolyline(MAPPED_RAILWAY, 36);
-  for (const { points } of sites) grid.fillPolygon(points);
+  grid.fillPolyline(RIVER, 2 * RIVER_MAX_WIDTH_M);
+  grid.fillPolyline(MAPPED_RAILWAY, 40);
   for (const { point, radiusM } of ROUNDABOUTS) grid.fillPolygon(createCircle(point, radiusM + 18, 12));
-  for (const street of network.streets) if (street.tags.highway === 'trunk') grid.fillPolyline(listPoints(street), 60);
+  for (const street of network.streets) if (street.tags.highway === 'trunk') grid.fillPolyline(listPoints(street), 80);
   return grid;
 }
 
+function fillAreas(grid: OccupancyGrid, features: Feature[]): void {
+  for (const { geometry, points } of features) if (geometry === 'area') grid.fillPolygon(points);
+}
+
+function fillStreets(grid: OccupancyGrid, streets: Street[]): void {
+  for (const street of streets) grid.fillPolyline(listPoints(street), getWidthM(street));
+}
+
 function getWidthM(street: Street): number {
-  if (isPath(street)) return 3;
-  return isMainRoad(street) ? 14 : 8;
+  if (isPath(street)) return street.tags.name ? 22 : 3;
+  return isMainRoad(street) ? 13 : 7;
 }

@@ -4,7 +4,7 @@ import { isMainRoad, isRoundabout } from '../town/street-classes.js';
 import type { Street, StreetNode } from '../town/street-network.js';
 
 export function isBusRoad(street: Street): boolean {
-  return isMainRoad(street) && street.tags.highway !== 'trunk';
+  return isRoundabout(street) || (isMainRoad(street) && street.tags.highway !== 'trunk');
 }
 
 /** Returns the shortest path along main roads through `waypoints`, with no U-turn at any of them. */

@@ -2,7 +2,7 @@ import { findNearestItem, measureDistance, movePoint, type Point } from '../geom
 import { measureVertexHeading } from '../geometry/polyline.js';
 import { TIMING_POINTS, type TimingPointName } from '../skeleton/bus-routes.js';
 import { DISTRICTS, findDistrict } from '../skeleton/districts.js';
-import { isRoundabout } from '../town/street-classes.js';
+import { hasFrontage, isRoundabout } from '../town/street-classes.js';
 import { listPoints, type StreetNetwork, type StreetNode } from '../town/street-network.js';
 import { isBusRoad } from './bus-paths.js';
 
@@ -25,7 +25,7 @@ interface StopPair {
   stops: [BusStop, BusStop];
 }
 
-const MIN_SPACING_M = 270;
+const MIN_SPACING_M = 240;
 const KERB_OFFSET_M = 8;
 /** Opposite stops are staggered, so that two buses do not block the road. */
 const STAGGER_M = 9;
@@ -69,7 +69,7 @@ export class BusStopCatalogue {
   private findSideStreetName(node: StreetNode): string | undefined {
     const hit = this.network.findNearest(node.point, 70, (street) => {
       const { name } = street.tags;
-      return Boolean(name) && !isBusRoad(street) && !this.pairs.some((pair) => pair.stops[0].name === name);
+      return hasFrontage(street) && !isBusRoad(street) && !this.pairs.some((pair) => pair.stops[0].name === name);
     });
     return hit?.segment.street.tags.name;
   }
