@@ -11,8 +11,8 @@ await runEntryPoint(async () => {
     const shutdownSignal = waitForShutdownSignal();
     context.logger.info({ port: server.port }, 'server started');
     await shutdownSignal;
+    context.logger.info('server stopping');
     await server.stop();
-    context.logger.info('server stopped');
   } finally {
     await close();
   }

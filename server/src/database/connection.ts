@@ -36,7 +36,10 @@ export function isConnectionError(error: unknown): boolean {
   const code = 'code' in error ? String(error.code) : '';
   // SQLSTATE class 08 is "connection exception", 57P is "operator intervention" and 53300 is "too many connections".
   const isConnectionCode = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/.test(code);
-  return isConnectionCode || /^Connection terminated|trying to connect|is not queryable/.test(error.message);
+  return (
+    isConnectionCode ||
+    /^Connection terminated|trying to connect|is not queryable|not currently accepting connections/.test(error.message)
+  );
 }
 
 /** Converts a failure to connect into one line that says what to set. */

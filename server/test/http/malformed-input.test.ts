@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { beforeAll, expect, test } from 'vitest';
+import type { Route } from '../../src/http/route.js';
+import { apiRoutes } from '../../src/routes.js';
+import {
+  buildBookingRequest,
+  buildReportRequest,
+  REGISTRATION,
+  setUpAccountServer,
+  signInRegistered,
+  START_TIME,
+} from '../support/accounts.js';
+
+const server = setUpAccountServer();
+const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 60 };
+
+const invalidValues = fc.oneof(
+  fc.constantFrom('', ' ', '\0', 'a\0b', '\ud800', '-1', '1e400', '__proto__', '2027-02-30', '24:60', 'x'.repeat(3000)),
+  fc.constantFrom(
+    '0000-01-01',
+    '0000-01-01T00:00:00Z',
+    '9999-12-31T23:59:59-23:59',
+    '00000000-0000-0000-0000-000000000000',
+  ),
+  fc.constantFrom(null, -1, 0, 0.5, 1e308, 2 ** 31, true, [], {}, [[]], ['\0'], { lat: 90, lon: 180, label: '\0' }),
+  fc.string({ unit: 'binary' }),
+  fc.jsonValue({ maxDepth: 2 }),
+);
+
+/** Valid values by field name. Replacing one field at a time takes a request past validation of the others. */
+let validFields: Record<string, unknown>;
+
+beforeAll(() => {
+  validFields = {
+    ...REGISTRATION,
+    ...buildBookingRequest(server),
+    ...buildReportRequest(server),
+    email: 'rider@example.com',
+    code: '123456',
+    mode: 'transit',
+    from: { label: 'Market', lat: 52, lon: -1.5 },
+    to: { label: 'Hospital', lat: 52.02, lon: -1.5 },
+    when: START_TIME,
+    whenType: 'depart',
+    q: 'library',
+    lat: 52.01,
+    lon: -1.5,
+    text: 'Roadworks on High Street',
+    vehicles: [],
+    tripId: 'bus:T1',
+    serviceDate: '2027-01-12',
+  };
+});
+
+function listFieldNames(schema: unknown): string[] {
+  return Object.keys((schema as { shape?: object } | undefined)?.shape ?? {});
+}
+
+async function sendRequest(route: Route, fields: Record<string, unknown>, rawBody?: Buffer) {
+  const encodeField = (name: string) =>
+    encodeURIComponent(
+      `${typeof fields[name] === 'string' ? fields[name] : JSON.stringify(fields[name])}`.toWellFormed(),
+    );
+  const path = route.path.replace(/:(\w+)/g, (_match, name) => encodeField(name));
+  const query = listFieldNames(route.query)
+    .filter((name) => name in fields)
+    .map((name) => `${name}=${encodeField(name)}`);
+  const token = route.access === 'traveller' ? (await signInRegistered(server)).token : server.apiKey;
+  const request = server.api[route.method](`${path}?${query.join('&')}`).auth(token, { type: 'bearer' });
+
+  if (rawBody) return request.type(`${route.binaryBody?.mediaType ?? 'text/plain'}; boundary=x`).send(rawBody);
+  return route.body ? request.send(fields) : request;
+}
+
+for (const route of apiRoutes) {
+  const fieldNames = [route.params, route.query, route.body].flatMap(listFieldNames);
+
+  if (fieldNames.length > 0) {
+    test(`${route.method} ${route.path} answers an invalid field without a server error`, () =>
+      fc.assert(
+        fc.asyncProperty(fc.constantFrom(...fieldNames), invalidValues, async (name, value) => {
+          expect((await sendRequest(route, { ...validFields, [name]: value })).status).toBeLessThan(500);
+        }),
+        { ...PROPERTY_OPTIONS, numRuns: 25 * fieldNames.length },
+      ));
+  }
+
+  if (route.body || route.binaryBody) {
+    test(`${route.method} ${route.path} answers arbitrary bytes without a server error`, () =>
+      fc.assert(
+        fc.asyncProperty(fc.uint8Array({ maxLength: 200 }), async (bytes) => {
+          expect((await sendRequest(route, validFields, Buffer.from(bytes))).status).toBeLessThan(500);
+        }),
+        PROPERTY_OPTIONS,
+      ));
+  }
+}
