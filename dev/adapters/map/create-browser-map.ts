@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { LngLat, Map, addProtocol } from 'maplibre-gl';
+import { LngLat, Map, addProtocol, type LayerSpecification, type StyleSpecification } from 'maplibre-gl';
 import { Protocol } from 'pmtiles';
 
 import { constrainViewport, getCameraLimits } from '@/shared/map/camera';
@@ -19,7 +19,8 @@ export function createBrowserMap(container: HTMLElement, options: BrowserMapOpti
   const limits = getCameraLimits(region);
   const map = new Map({
     container,
-    style: createBaseStyle(region, colorScheme),
+    // The two MapLibre libraries declare their styles with different releases of the specification.
+    style: createBaseStyle(region, colorScheme) as StyleSpecification,
     center: toLngLat(viewport.center),
     zoom: viewport.zoom,
     interactive: isInteractive,
@@ -48,7 +49,7 @@ export function createBrowserMap(container: HTMLElement, options: BrowserMapOpti
     const layers = createOverlayLayers(colorScheme);
     for (const sourceId of OVERLAY_SOURCE_IDS) {
       map.addSource(sourceId, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
-      for (const layer of layers[sourceId]) map.addLayer(layer, getAnchorLayerId(sourceId));
+      for (const layer of layers[sourceId]) map.addLayer(layer as LayerSpecification, getAnchorLayerId(sourceId));
     }
     onReady(map);
   });

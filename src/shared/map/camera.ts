@@ -62,7 +62,9 @@ export function computeViewport(
   limits: CameraLimits,
 ): MapViewport {
   const target =
-    'fit' in camera ? fitCoordinates(camera.fit, frame) : { center: camera.center, zoom: camera.zoom ?? currentZoom };
+    'fit' in camera
+      ? fitCoordinates(camera.fit, frame)
+      : { center: camera.center, zoom: camera.zoom ?? Math.max(currentZoom, camera.minZoom ?? 0) };
   const { zoom } = constrainViewport(target, limits);
   return constrainViewport({ center: offsetByPadding({ ...target, zoom }, frame.padding, -1), zoom }, limits);
 }

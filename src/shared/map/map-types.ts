@@ -34,8 +34,8 @@ export interface MapMarker extends Coordinate {
   label?: string;
 }
 
-/** Centres on a coordinate (keeping the current zoom when `zoom` is absent), or fits a set of coordinates. */
-export type MapCamera = { center: Coordinate; zoom?: number } | { fit: readonly Coordinate[] };
+/** Fits a set of coordinates, or centres on one: at `zoom`, or else at the current zoom raised to `minZoom`. */
+export type MapCamera = { center: Coordinate; zoom?: number; minZoom?: number } | { fit: readonly Coordinate[] };
 
 /** The edges of the map that other views cover, in points. */
 export interface MapPadding {

@@ -10,7 +10,7 @@ import { SHEET_ACCESSIBILITY_PROPS, SheetBackdrop, SheetBackground, SheetHandle 
 import { useOpenSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 
-interface SheetProps {
+export interface SheetProps {
   isOpen: boolean;
   onClose(): void;
   title: string;

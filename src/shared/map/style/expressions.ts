@@ -1,6 +1,7 @@
 import type { FilterSpecification } from '@maplibre/maplibre-react-native';
 
-export type Expression = Extract<FilterSpecification, ['all', ...unknown[]]>[1] & unknown[];
+/** The library does not export its expression type, so it is taken from the operand of `!`. */
+export type Expression = Exclude<Extract<FilterSpecification, ['!', unknown]>[1], boolean>;
 
 export const BASE_SOURCE_ID = 'base';
 

@@ -108,8 +108,9 @@ export function createTransportLayers(colors: StyleColors, level: Level): LayerS
 }
 
 function mapRoadClasses(getValue: (roadClass: string) => number | string): Expression {
-  const cases = ROAD_CLASSES.flatMap((roadClass) => [roadClass, getValue(roadClass)]);
-  return ['match', ['get', 'class'], ...cases, getValue('minor')] as Expression;
+  const [firstClass = '', ...otherClasses] = ROAD_CLASSES;
+  const otherCases = otherClasses.flatMap((roadClass) => [roadClass, getValue(roadClass)]);
+  return ['match', ['get', 'class'], firstClass, getValue(firstClass), ...otherCases, getValue('minor')];
 }
 
 function createRoadWidth({ hasCasing }: { hasCasing: boolean }): Expression {
