@@ -1,21 +1,11 @@
+import { isUtf8 } from 'node:buffer';
 import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { getErrorMessage, RegionFileError } from './region-file-error.js';
 
 export const MAX_TEXT_FILE_BYTES = 32 * 1024 * 1024;
-
-/** Returns a function that decodes successive chunks, drops a byte-order mark and refuses other encodings. */
-export function createUtf8Decoder(fileName: string) {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  return (bytes: Uint8Array | undefined, { isLast }: { isLast: boolean }): string => {
-    try {
-      return decoder.decode(bytes, { stream: !isLast });
-    } catch {
-      throw new RegionFileError(fileName, 'the text is not UTF-8; save it as UTF-8 (in Excel, as "CSV UTF-8")');
-    }
-  };
-}
+export const NOT_UTF8_REASON = 'the text is not UTF-8; save it as UTF-8 (in Excel, as "CSV UTF-8")';
 
 /** Returns undefined if the file does not exist. */
 export async function readTextFile(directory: string, fileName: string): Promise<string | undefined> {
@@ -27,7 +17,10 @@ export async function readTextFile(directory: string, fileName: string): Promise
   if (stats.size > MAX_TEXT_FILE_BYTES) {
     throw new RegionFileError(fileName, `${stats.size} bytes exceeds the limit of ${MAX_TEXT_FILE_BYTES}`);
   }
-  return createUtf8Decoder(fileName)(await readFile(filePath), { isLast: true });
+  const bytes = await readFile(filePath);
+  if (!isUtf8(bytes)) throw new RegionFileError(fileName, NOT_UTF8_REASON, findInvalidLineNumber(bytes));
+  // TextDecoder drops a byte-order mark.
+  return new TextDecoder().decode(bytes);
 }
 
 export async function readJsonFile(directory: string, fileName: string): Promise<unknown> {
@@ -38,4 +31,9 @@ export async function readJsonFile(directory: string, fileName: string): Promise
   } catch (error) {
     throw new RegionFileError(fileName, `invalid JSON: ${getErrorMessage(error)}`);
   }
+}
+
+function findInvalidLineNumber(bytes: Buffer): number {
+  const text = bytes.toString('utf8');
+  return text.slice(0, text.indexOf('\uFFFD')).split('\n').length;
 }

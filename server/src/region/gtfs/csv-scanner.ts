@@ -1,15 +1,18 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import { RegionFileError } from '../region-file-error.js';
+import { NOT_UTF8_REASON } from '../text-file.js';
 
 const COMMA = 0x2c;
 const QUOTE = 0x22;
+const SPACE = 0x20;
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 const INCOMPLETE = -1;
 
-export const MAX_ROW_LENGTH = 65_536;
+export const MAX_ROW_BYTES = 65_536;
 
 /**
- * Splits RFC 4180 text into rows, chunk by chunk. It records where fields are and allocates only
+ * Splits RFC 4180 UTF-8 into rows, chunk by chunk. It records where fields are and allocates only
  * those that are read. It exists because csv-parse is several times too slow for stop_times.txt, and
  * udsv joins a short row to the next one or loops forever on it.
  */
@@ -18,8 +21,10 @@ export class CsvScanner {
   rowNumber = 0;
   fieldCount = 0;
 
-  private text = '';
-  private readonly fieldEnds = new Int32Array(MAX_ROW_LENGTH + 1);
+  private bytes = Buffer.alloc(0);
+  /** `bytes` as text if they are all ASCII: byte offsets are then string offsets, and slicing beats decoding. */
+  private asciiText: string | undefined;
+  private readonly fieldEnds = new Int32Array(MAX_ROW_BYTES + 1);
   private rowStart = 0;
 
   constructor(
@@ -27,23 +32,27 @@ export class CsvScanner {
     private readonly handleRow: () => void,
   ) {}
 
-  write(chunk: string): void {
-    // join() makes a flat string; `+` makes a rope, whose characters are slower to read.
-    this.text = [this.text.slice(this.rowStart), chunk].join('');
+  write(chunk: Buffer): void {
+    this.bytes = Buffer.concat([this.bytes.subarray(this.rowStart), chunk]);
+    this.asciiText = isAscii(this.bytes) ? this.bytes.toString('latin1') : undefined;
     this.rowStart = 0;
-    for (let next = this.scanRow(); next !== INCOMPLETE; next = this.scanRow()) {
+
+    for (let rowEnd = this.scanRow(); rowEnd !== INCOMPLETE; rowEnd = this.scanRow()) {
+      if (this.asciiText === undefined && !isUtf8(this.bytes.subarray(this.rowStart, rowEnd))) {
+        this.rejectNextRow(NOT_UTF8_REASON);
+      }
       this.rowNumber += 1;
       this.handleRow();
-      this.rowStart = next;
+      this.rowStart = rowEnd;
     }
-    if (this.text.length - this.rowStart > MAX_ROW_LENGTH) {
-      this.rejectNextRow(`longer than ${MAX_ROW_LENGTH} characters; check for an unclosed quote`);
+    if (this.bytes.length - this.rowStart > MAX_ROW_BYTES) {
+      this.rejectNextRow(`longer than ${MAX_ROW_BYTES} bytes; check for an unclosed quote`);
     }
   }
 
   end(): void {
-    this.write('\r\n');
-    if (this.rowStart < this.text.length) this.rejectNextRow('a quote is never closed');
+    this.write(Buffer.from('\r\n'));
+    if (this.rowStart < this.bytes.length) this.rejectNextRow('a quote is never closed');
   }
 
   /** Returns a field of the current row, unquoted and trimmed, or '' if there is no such field. */
@@ -52,10 +61,11 @@ export class CsvScanner {
     const start = fieldIndex === 0 ? this.rowStart : this.fieldEnds[fieldIndex - 1] + 1;
     const end = this.fieldEnds[fieldIndex];
     if (start === end) return '';
-    const field = this.text.slice(start, end);
-    // Quotes and ASCII white space all sort before the comma.
-    const isPlain = this.text.charCodeAt(start) > COMMA && this.text.charCodeAt(end - 1) > COMMA;
-    return isPlain ? field : unquoteField(field.trim());
+    if (this.asciiText === undefined) return unquoteField(this.bytes.toString('utf8', start, end));
+
+    // Quotes and white space all sort before the comma.
+    const isPlain = this.bytes[start] > COMMA && this.bytes[end - 1] > COMMA;
+    return isPlain ? this.asciiText.slice(start, end) : unquoteField(this.asciiText.slice(start, end));
   }
 
   /** Returns whether the current row has no value at or after `firstFieldIndex`. */
@@ -68,28 +78,35 @@ export class CsvScanner {
 
   /** Records the field ends of the row at `rowStart`, and returns where the next row starts. */
   private scanRow(): number {
-    const { text, fieldEnds } = this;
-    const scanEnd = Math.min(text.length, this.rowStart + MAX_ROW_LENGTH);
+    const { bytes, fieldEnds } = this;
+    const scanEnd = Math.min(bytes.length, this.rowStart + MAX_ROW_BYTES);
     let fieldCount = 0;
-    let fieldStart = this.rowStart;
+    let isFieldEmpty = true;
+    let isQuotedField = false;
+    let isInsideQuotes = false;
 
     for (let index = this.rowStart; index < scanEnd; index++) {
-      const code = text.charCodeAt(index);
-      if (code > COMMA) continue;
-
-      if (code === COMMA) {
+      const byte = bytes[index];
+      if (byte > COMMA) {
+        isFieldEmpty = false;
+      } else if (byte === QUOTE) {
+        // A quote that does not start its field, as in 12" Lane, is text. An escaped quote toggles twice.
+        isQuotedField ||= isFieldEmpty;
+        isInsideQuotes = isQuotedField && !isInsideQuotes;
+      } else if (isInsideQuotes) {
+        continue;
+      } else if (byte === COMMA) {
         fieldEnds[fieldCount++] = index;
-        fieldStart = index + 1;
-      } else if (code === QUOTE && (index === fieldStart || text.slice(fieldStart, index) === ' ')) {
-        index = findClosingQuote(text, index);
-        if (index === INCOMPLETE) break;
-      } else if (code === LINE_FEED || code === CARRIAGE_RETURN) {
+        isFieldEmpty = true;
+        isQuotedField = false;
+      } else if (byte === LINE_FEED || byte === CARRIAGE_RETURN) {
         // The line feed of a CRLF may be in the next chunk.
-        if (code === CARRIAGE_RETURN && index + 1 === text.length) break;
+        if (byte === CARRIAGE_RETURN && index + 1 === bytes.length) break;
         fieldEnds[fieldCount++] = index;
         this.fieldCount = fieldCount;
-        const isCrlf = code === CARRIAGE_RETURN && text.charCodeAt(index + 1) === LINE_FEED;
-        return index + (isCrlf ? 2 : 1);
+        return index + (byte === CARRIAGE_RETURN && bytes[index + 1] === LINE_FEED ? 2 : 1);
+      } else if (byte !== SPACE) {
+        isFieldEmpty = false;
       }
     }
     return INCOMPLETE;
@@ -100,14 +117,8 @@ export class CsvScanner {
   }
 }
 
-function unquoteField(field: string): string {
+/** `trim` also removes a byte-order mark. */
+function unquoteField(rawField: string): string {
+  const field = rawField.trim();
   return field.startsWith('"') && field.endsWith('"') ? field.slice(1, -1).replaceAll('""', '"').trim() : field;
-}
-
-function findClosingQuote(text: string, openingIndex: number): number {
-  let index = text.indexOf('"', openingIndex + 1);
-  while (index !== INCOMPLETE && text.charCodeAt(index + 1) === QUOTE) {
-    index = text.indexOf('"', index + 2);
-  }
-  return index;
 }

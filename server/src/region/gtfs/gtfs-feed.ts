@@ -1,7 +1,6 @@
 import path from 'node:path';
 import type { Finding, Findings } from '../findings.js';
 import { RegionFileError } from '../region-file-error.js';
-import { createUtf8Decoder } from '../text-file.js';
 import type { ZipEntry } from '../zip-archive.js';
 import { CsvScanner } from './csv-scanner.js';
 import { GtfsRow } from './gtfs-row.js';
@@ -60,9 +59,7 @@ export class GtfsFeed {
       }
     });
 
-    const decode = createUtf8Decoder(fileName);
-    for await (const chunk of entry.readChunks()) scanner.write(decode(chunk, { isLast: false }));
-    scanner.write(decode(undefined, { isLast: true }));
+    for await (const chunk of entry.readChunks()) scanner.write(chunk);
     scanner.end();
   }
 }
