@@ -1,1 +1,2 @@
-export const ContactsScreen = () => null;
+export { contactsResource } from './contacts-resource';
+export { ContactsScreen } from './ContactsScreen';

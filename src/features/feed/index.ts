@@ -1,1 +1,3 @@
-export const FeedScreen = () => null;
+export { feedResource } from './feed-resource';
+export { FeedScreen } from './FeedScreen';
+export { Notices } from './Notices';

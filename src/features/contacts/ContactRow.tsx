@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { usePlatform } from '@/shared/platform/PlatformProvider';
+import { joinSpokenParts } from '@/shared/text/join-parts';
+import { IconButton, showToast, Text } from '@/shared/ui';
+
+import type { Contact } from './contacts-resource';
+
+/** Drops formatting, including the "(0)" that follows a country code in print but must not be dialled. */
+function buildPhoneUrl(phone: string): string {
+  return `tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`;
+}
+
+export function ContactRow({ contact: { name, phone, email, hours } }: { contact: Contact }) {
+  const { openUrl } = usePlatform();
+  const openOrExplain = (url: string, failureMessage: string) => openUrl(url).catch(() => showToast(failureMessage));
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1 py-3">
+      <View accessible role="group" aria-label={joinSpokenParts(name, phone, email, hours)} className="grow basis-44">
+        <Text variant="strong">{name}</Text>
+        {[phone, email].filter(Boolean).map((detail) => (
+          <Text key={detail} variant="supporting" selectable>
+            {detail}
+          </Text>
+        ))}
+        {hours ? (
+          <Text variant="caption" className="pt-1">
+            {hours}
+          </Text>
+        ) : null}
+      </View>
+      <View className="flex-row gap-2">
+        {email ? (
+          <IconButton
+            icon="mail-outline"
+            label={`E-mail ${name}`}
+            variant="filled"
+            onPress={() => openOrExplain(`mailto:${email}`, `No e-mail app is set up. Write to ${email}.`)}
+          />
+        ) : null}
+        {phone ? (
+          <IconButton
+            icon="call-outline"
+            label={`Call ${name}`}
+            variant="filled"
+            onPress={() => openOrExplain(buildPhoneUrl(phone), `This device can't make calls. Dial ${phone}.`)}
+          />
+        ) : null}
+      </View>
+    </View>
+  );
+}
