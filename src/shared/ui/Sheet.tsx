@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../platform/PlatformProvider';
 import { IconButton } from './IconButton';
 import { SHEET_ACCESSIBILITY_PROPS, SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
-import { useOpenSheetRegistration } from './SheetHost';
+import { SheetDialog, useOpenSheetId } from './SheetHost';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -43,7 +43,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<View>(null);
   const hasFocusedTitle = useRef(false);
-  useOpenSheetRegistration();
+  const sheetId = useOpenSheetId();
 
   useEffect(() => modalRef.current?.present(), []);
 
@@ -79,10 +79,9 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         {/* The content is rendered in a portal, outside its screen's context. */}
         <NavigationContext value={navigation}>
-          <View
-            role="dialog"
+          <SheetDialog
+            sheetId={sheetId}
             aria-label={title}
-            aria-modal
             onAccessibilityEscape={onClose}
             className="gap-3 px-5"
             style={{ paddingBottom: insets.bottom + 16 }}
@@ -99,7 +98,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
               <IconButton icon="close" label="Close" variant="filled" onPress={onClose} />
             </View>
             {props.children}
-          </View>
+          </SheetDialog>
         </NavigationContext>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -3,34 +3,46 @@ import {
   createContext,
   useContext,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
-const OpenSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
+const OpenSheetIdsContext = createContext<string[]>([]);
+const SetOpenSheetIdsContext = createContext<Dispatch<SetStateAction<string[]>>>(() => undefined);
 
 /** Draws sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   return (
-    <OpenSheetCountContext value={setOpenSheetCount}>
-      <BottomSheetModalProvider>
-        <View className="flex-1" collapsable={false} aria-hidden={openSheetCount > 0}>
-          {children}
-        </View>
-      </BottomSheetModalProvider>
-    </OpenSheetCountContext>
+    <SetOpenSheetIdsContext value={setOpenSheetIds}>
+      <OpenSheetIdsContext value={openSheetIds}>
+        <BottomSheetModalProvider>
+          <View className="flex-1" collapsable={false} aria-hidden={openSheetIds.length > 0}>
+            {children}
+          </View>
+        </BottomSheetModalProvider>
+      </OpenSheetIdsContext>
+    </SetOpenSheetIdsContext>
   );
 }
 
-/** Counts the calling component as an open sheet while it is mounted. */
-export function useOpenSheetRegistration(): void {
-  const setOpenSheetCount = useContext(OpenSheetCountContext);
+/** Registers the calling component as an open sheet while it is mounted, and returns its id. */
+export function useOpenSheetId(): string {
+  const sheetId = useId();
+  const setOpenSheetIds = useContext(SetOpenSheetIdsContext);
   useEffect(() => {
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
-  }, [setOpenSheetCount]);
+    setOpenSheetIds((ids) => [...ids, sheetId]);
+    return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [sheetId, setOpenSheetIds]);
+  return sheetId;
+}
+
+/** A sheet's content, which stays mounted during the closing animation but is by then hidden from screen readers. */
+export function SheetDialog({ sheetId, ...viewProps }: ViewProps & { sheetId: string }) {
+  const isOpen = useContext(OpenSheetIdsContext).includes(sheetId);
+  return <View role="dialog" aria-hidden={!isOpen} {...viewProps} />;
 }

@@ -1,0 +1,53 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const VARIANTS = {
+  light: { colorScheme: 'light', width: 390, height: 844, hasLargeText: false },
+  dark: { colorScheme: 'dark', width: 390, height: 844, hasLargeText: false },
+  narrow: { colorScheme: 'light', width: 320, height: 640, hasLargeText: false },
+  'large-text': { colorScheme: 'light', width: 390, height: 844, hasLargeText: true },
+} as const;
+
+type Variant = (typeof VARIANTS)[keyof typeof VARIANTS];
+
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
+const SELECTED_VARIANT_NAMES = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const MAX_SETTLE_ATTEMPTS = 8;
+
+async function applyVariant(page: Page, { colorScheme, width, height, hasLargeText }: Variant) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+  await page.evaluate((changes) => window.updateDeviceSettings(changes), { hasLargeText });
+}
+
+/** Map tiles and sheets give no signal when they finish, so this waits for two identical frames. */
+async function captureSettledFrame(page: Page, filePath: string) {
+  let previousFrame: Buffer | undefined;
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
+    await page.waitForTimeout(350);
+    const frame = await page.screenshot({ path: filePath });
+    if (previousFrame?.equals(frame)) return;
+    previousFrame = frame;
+  }
+}
+
+async function listAccessibilityViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.any[0]?.message ?? ''}`),
+  );
+}
+
+/** Saves `<name>.<variant>.png` for each variant in SCREENSHOT_VARIANTS (default: all), and checks each with axe. */
+export async function captureScreen(page: Page, name: string) {
+  for (const [variantName, variant] of Object.entries(VARIANTS)) {
+    if (!SELECTED_VARIANT_NAMES.includes(variantName)) continue;
+    await applyVariant(page, variant);
+    await captureSettledFrame(page, path.join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`));
+    expect.soft(await listAccessibilityViolations(page), `axe violations on ${name}.${variantName}`).toEqual([]);
+  }
+  await applyVariant(page, VARIANTS.light);
+}
