@@ -41,7 +41,7 @@ export function createSpline(controlPoints: readonly Point[], intervalM: number,
   return samplePolyline([...curve, ...controlPoints.slice(-1)], intervalM).map((pose) => pose.point);
 }
 
-function evaluateBezier(points: Point[], fraction: number): Point {
+export function evaluateBezier(points: Point[], fraction: number): Point {
   if (points.length === 1) return points[0];
   const reduced = points.slice(1).map((point, index) => interpolatePoint(points[index], point, fraction));
   return evaluateBezier(reduced, fraction);

@@ -32,8 +32,9 @@ export const OPEN_LAND: SitePlan[] = [
   { point: [1080, 820], shape: [210, 140, -10], tags: { landuse: 'allotments', name: 'Eastfield Allotments' } },
   { point: [-780, -830], shape: [240, 130, 28], tags: { landuse: 'allotments' } },
   { point: [390, 655], shape: [520, 75, 0], tags: { landuse: 'railway' } },
+  { point: [-120, 95], shape: [100, 72, 0], tags: { amenity: 'grave_yard' } },
   { point: [0, 0], shape: [95, 62, 4], tags: { place: 'square', name: 'Market Place' } },
-  { point: [-1700, -2650], shape: [900, 480, -20], tags: { leisure: 'golf_course', name: 'Wrenbridge Golf Club' } },
+  { point: [-1650, -2680], shape: [850, 520, -28], tags: { leisure: 'golf_course', name: 'Wrenbridge Golf Club' } },
 ];
 
 // prettier-ignore
@@ -60,7 +61,7 @@ export const CAMPUSES: SitePlan[] = [
   { point: [730, -20], shape: [220, 170, 48], tags: { landuse: 'retail', name: 'Wharfside Retail Park' } },
 ];
 
-/** Single named buildings. */
+/** Single buildings. */
 // prettier-ignore
 export const LANDMARKS: SitePlan[] = [
   { point: [-75, -22], shape: [52, 30, -12], tags: { amenity: 'townhall', name: 'Wrenbridge Town Hall' } },
@@ -72,6 +73,7 @@ export const LANDMARKS: SitePlan[] = [
   { point: [-370, 10], shape: [44, 28, -14], tags: { tourism: 'museum', name: 'Wrenbridge Museum' } },
   { point: [110, 262], shape: [90, 22, -7], tags: { amenity: 'bus_station', name: 'Wrenbridge Bus Station' } },
   { point: [-285, -125], shape: [38, 32, 20], tags: { historic: 'castle', name: 'Wrenbridge Castle' } },
+  { point: [15, 592], shape: [70, 16, -3], tags: { building: 'train_station' } },
   { point: [200, -255], shape: [60, 34, 0], tags: { amenity: 'cinema', name: 'The Regal' } },
   { point: [3130, -2170], shape: [30, 12, 0], tags: { amenity: 'place_of_worship', religion: 'christian', name: 'All Saints Church' } },
 ];

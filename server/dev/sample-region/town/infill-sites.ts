@@ -27,7 +27,7 @@ const PLAYING_FIELD = { tags: { leisure: 'recreation_ground' }, frontageM: 150, 
 const COPSE = { tags: { natural: 'wood' }, frontageM: 150, depthM: 55 };
 
 const INFILL_RULES: Record<DistrictStyle, { probability: number; kinds: InfillKind[] }> = {
-  medieval: { probability: 0.8, kinds: [STORE, STORE, STORE, STORE, CAR_PARK, CAR_PARK, CHAPEL] },
+  medieval: { probability: 0.8, kinds: [STORE, STORE, STORE, CAR_PARK] },
   victorian: { probability: 0.24, kinds: [WORKS, WORKS, CHAPEL, FLATS, STORE, CAR_PARK, GREEN] },
   interwar: { probability: 0.17, kinds: [GREEN, GREEN, PLAYING_FIELD, FLATS, CHAPEL] },
   estate: { probability: 0.24, kinds: [GREEN, GREEN, COPSE, COPSE, PLAYING_FIELD, FLATS] },

@@ -32,8 +32,8 @@ export function layOutSites(network: StreetNetwork, random: Random): Feature[] {
     ),
     ...LANDMARKS.map((site) =>
       createAreaFeature(createRectangle(getPose(site), site.shape[0], site.shape[1]), {
-        ...site.tags,
         building: 'yes',
+        ...site.tags,
       }),
     ),
   ];

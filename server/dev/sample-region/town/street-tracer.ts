@@ -1,5 +1,6 @@
 import type { OccupancyGrid } from '../geometry/occupancy-grid.js';
 import {
+  interpolatePoint,
   measureDistance,
   movePoint,
   type Point,
@@ -7,6 +8,7 @@ import {
   projectOntoSegment,
   RIGHT_ANGLE,
 } from '../geometry/point.js';
+import { evaluateBezier } from '../geometry/polyline.js';
 import type { Random } from '../random.js';
 import { type District, findDistrict } from '../skeleton/districts.js';
 import type { GrowthRule } from './growth-rules.js';
@@ -31,6 +33,8 @@ const LOOK_AHEAD_M = 52;
 /** How far a street that cannot continue looks for a street to join. */
 const JOIN_REACH_M = 95;
 const MIN_CLEARANCE_M = 24;
+/** Streets with less curvature than this, such as terraces, keep square corners. */
+const MIN_ROUNDED_CURVATURE = 0.1;
 const MAX_TOTAL_TURN = 0.85 * Math.PI;
 
 /** Extends a street from `origin`, one step at a time, until it meets another or runs out of room. */
@@ -46,7 +50,7 @@ export function traceStreet(context: GrowthContext, origin: Pose, district: Dist
     const next = movePoint(point, heading, STEP_M);
     if (obstacles.overlapsSegment(point, next)) break;
     if (isCrowded(network, { point: next, heading }, rule.spacingM, points.length === 1)) break;
-    if (findDistrict(next)?.style !== district.style) break;
+    if (!canContinueInto(district, findDistrict(next))) break;
     if (network.listCrossings(point, movePoint(point, heading, LOOK_AHEAD_M)).length > 0) break;
     points.push(next);
     point = next;
@@ -55,7 +59,23 @@ export function traceStreet(context: GrowthContext, origin: Pose, district: Dist
 
   const junction =
     shouldJoin && points.length > 1 ? findJunction(context, { point, heading }, points.length > 3) : undefined;
-  return junction ? { points: [...points, junction.point], isDeadEnd: false } : { points, isDeadEnd: true };
+  if (!junction) return { points, isDeadEnd: true };
+  const isCurved = rule.curvature >= MIN_ROUNDED_CURVATURE && points.length > 3;
+  return { points: isCurved ? joinWithBend(points, junction) : [...points, junction.point], isDeadEnd: false };
+}
+
+/** A street stops where the style of building changes, except between the two suburban styles. */
+function canContinueInto(from: District, to: District | undefined): boolean {
+  if (!to) return false;
+  return from.style === to.style || [from, to].every(({ style }) => style === 'interwar' || style === 'estate');
+}
+
+/** Replaces the corner between the end of `points` and the line to `junction` with a curve. */
+function joinWithBend(points: Point[], junction: SegmentHit): Point[] {
+  const [bendStart, , corner] = points.slice(-3);
+  const bendEnd = interpolatePoint(corner, junction.point, Math.min(0.6, (2 * STEP_M) / junction.distanceM));
+  const bend = [0.2, 0.4, 0.6, 0.8, 1].map((fraction) => evaluateBezier([bendStart, corner, bendEnd], fraction));
+  return [...points.slice(0, -2), ...bend, junction.point];
 }
 
 /** Returns the first street ahead of `pose` within `reachM`, if no obstacle lies before it. */

@@ -54,10 +54,11 @@ export function buildTown(random: Random): Town {
   const buildings = placeBuildings(network.streets, occupied, random);
   const builtAreas = [...describeDistricts(buildings, random), ...sites, ...parks, ...infillSites];
   const developed = new OccupancyGrid(10);
-  fillAreas(developed, builtAreas);
+  const linearFeatures = createLinearFeatures(random);
+  fillAreas(developed, [...builtAreas, ...linearFeatures.filter(({ tags }) => tags.natural === 'wood')]);
   const fields = createFields(network, developed, random);
 
-  return { network, features: [...fields, ...builtAreas, ...farms, ...createLinearFeatures(random), ...buildings] };
+  return { network, features: [...fields, ...builtAreas, ...farms, ...linearFeatures, ...buildings] };
 }
 
 /** Returns a grid of the river, the railway, the bypass and the roundabouts, with their verges. */
