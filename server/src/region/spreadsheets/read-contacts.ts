@@ -1,6 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import type { Findings } from '../findings.js';
+import { getOrInsert } from '../get-or-insert.js';
 import { readSpreadsheet } from './read-spreadsheet.js';
 import type { SpreadsheetRow } from './spreadsheet-row.js';
 
@@ -24,10 +25,12 @@ const SHORT_CODE = /^\d{3} ?\d{0,3}$/;
 
 export async function readContacts(directory: string, findings: Findings): Promise<Contact[]> {
   const rows = (await readSpreadsheet(directory, FORMAT, findings)) ?? [];
+  const groupsByLowerCase = new Map<string, string>();
   return rows.map((row, index) => {
+    const group = row.getRequiredText('group');
     const contact = {
       id: String(index + 1),
-      group: row.getRequiredText('group'),
+      group: getOrInsert(groupsByLowerCase, group.toLowerCase(), () => group),
       name: row.getRequiredText('name'),
       phone: parsePhone(row, findings),
       email: row.getText('email'),

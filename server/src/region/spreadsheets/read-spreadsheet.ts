@@ -1,6 +1,6 @@
-import { parse, type Options } from 'csv-parse/sync';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
 import type { Findings } from '../findings.js';
-import { getErrorMessage, quoteValue, RegionFileError } from '../region-file-error.js';
+import { quoteValue, RegionFileError } from '../region-file-error.js';
 import { readTextFile } from '../text-file.js';
 import { SpreadsheetRow } from './spreadsheet-row.js';
 
@@ -19,7 +19,7 @@ const PARSE_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  ltrim: true,
+  trim: true,
   max_record_size: MAX_ROW_LENGTH,
 };
 
@@ -41,13 +41,13 @@ export async function readSpreadsheet<Column extends string>(
   const text = await readTextFile(directory, fileName);
   if (text === undefined) return undefined;
 
-  const { delimiter, rowIndex: headerIndex } = findHeader(text, format);
-  const [header, ...records] = parseRecords(fileName, text, delimiter).slice(headerIndex);
-  const cellIndexes = indexColumns(header, headerIndex + 1, format, findings);
+  const { delimiter, headerRowNumber, offset } = findHeader(text, format);
+  const [header, ...records] = parseRecords(fileName, text.slice(offset), delimiter, headerRowNumber);
+  const cellIndexes = indexColumns(header, headerRowNumber, format, findings);
   const columnCount = header.findLastIndex(Boolean) + 1;
 
   return records.flatMap((record, recordIndex) => {
-    const rowNumber = headerIndex + recordIndex + 2;
+    const rowNumber = headerRowNumber + 1 + recordIndex;
     const isRepeatedHeader = record.every((cell, index) => cell === header[index]);
     if (isRepeatedHeader || !record.some(Boolean)) return [];
     if (record.slice(columnCount).some(Boolean)) {
@@ -59,29 +59,43 @@ export async function readSpreadsheet<Column extends string>(
   });
 }
 
-/** The header is the first row that has every required column under one of the delimiters. */
+/** The header is the first row that has every required column under one of the delimiters. Titles precede it. */
 function findHeader(text: string, { fileName, requiredColumns }: SpreadsheetFormat<string>) {
-  const candidates = DELIMITERS.flatMap((delimiter) => {
-    const options = { ...PARSE_OPTIONS, delimiter, to: MAX_HEADER_ROW_NUMBER, skip_records_with_error: true };
-    return parse(text.slice(0, MAX_ROW_LENGTH), options).map((record, rowIndex) => {
-      const keys = record.map(getColumnKey);
+  const lines = text.slice(0, MAX_ROW_LENGTH).split(/(?<=\n|\r(?!\n))/, MAX_HEADER_ROW_NUMBER);
+  const candidates = lines.flatMap((_, lineIndex) =>
+    DELIMITERS.map((delimiter) => {
+      const keys = parseFirstRecord(lines.slice(lineIndex).join(''), delimiter).map(getColumnKey);
       const missingColumns = requiredColumns.filter((column) => !keys.includes(getColumnKey(column)));
-      return { delimiter, rowIndex, missingColumns };
-    });
-  });
-  const best = candidates.sort((first, second) => first.missingColumns.length - second.missingColumns.length).at(0);
-  if (best?.missingColumns.length === 0) return best;
-
-  const missingColumns = best?.missingColumns ?? requiredColumns;
-  throw new RegionFileError(fileName, `no header row with the required column ${missingColumns.join(', ')}`);
+      return { delimiter, lineIndex, missingColumns };
+    }),
+  );
+  const [best] = candidates.sort((first, second) => first.missingColumns.length - second.missingColumns.length);
+  if (best.missingColumns.length > 0) {
+    throw new RegionFileError(fileName, `no header row with the required column ${best.missingColumns.join(', ')}`);
+  }
+  const offset = lines.slice(0, best.lineIndex).join('').length;
+  return { delimiter: best.delimiter, headerRowNumber: best.lineIndex + 1, offset };
 }
 
-function parseRecords(fileName: string, text: string, delimiter: string): string[][] {
+/** A row that is not valid CSV under `delimiter` is not the header, so it has no cells. */
+function parseFirstRecord(text: string, delimiter: string): string[] {
   try {
-    const records = parse(text, { ...PARSE_OPTIONS, delimiter });
-    return records.map((record) => record.map(normalizeCell));
+    return parse(text, { ...PARSE_OPTIONS, delimiter, to: 1 }).at(0) ?? [];
+  } catch {
+    return [];
+  }
+}
+
+function parseRecords(fileName: string, text: string, delimiter: string, firstRowNumber: number): string[][] {
+  try {
+    return parse(text, { ...PARSE_OPTIONS, delimiter }).map((record) => record.map(normalizeCell));
   } catch (error) {
-    throw new RegionFileError(fileName, `invalid CSV: ${getErrorMessage(error)}`);
+    if (!(error instanceof CsvError)) throw error;
+    const reason =
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? `is longer than ${MAX_ROW_LENGTH} characters`
+        : 'has an unclosed or misplaced quote';
+    throw new RegionFileError(fileName, reason, firstRowNumber + Number(error.records));
   }
 }
 
