@@ -1,6 +1,7 @@
 import KDBush from 'kdbush';
 
 import type { Coordinate } from '../../geo/index.js';
+import { getOrInsert } from '../../region/get-or-insert.js';
 import type { PlaceResult } from './schemas.js';
 import { listWordForms, splitWords } from './search-words.js';
 
@@ -45,9 +46,7 @@ export function buildPlaceIndex(places: IndexedPlace[]): PlaceIndex {
   const postingsByTerm = new Map<string, { placeIndex: number; role: number }[]>();
   places.forEach((place, placeIndex) => {
     for (const [term, role] of listTermRoles(place)) {
-      const postings = postingsByTerm.get(term) ?? [];
-      postings.push({ placeIndex, role });
-      postingsByTerm.set(term, postings);
+      getOrInsert(postingsByTerm, term, () => []).push({ placeIndex, role });
     }
   });
 

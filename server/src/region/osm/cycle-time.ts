@@ -11,6 +11,7 @@ const STEPS_KMH = 1;
 const FAST_DUAL_CARRIAGEWAY_KMH = 13;
 /** A path or track that is known to be sealed, or is a signed route, beats its usual speed. */
 const GOOD_PATH_KMH = 15;
+const MAX_ROUGH_KMH = 10;
 
 const SEALED_SURFACES = new Set<string | undefined>(['asphalt', 'paved', 'concrete', 'paving_stones', 'grade1']);
 
@@ -43,7 +44,7 @@ const GRADIENT = { climbFactor: 16, descentFactor: 7, maxDescentSpeedRatio: 1.5,
 const DELAY_SECONDS = {
   leftTurn: 2,
   rightTurn: 5,
-  uTurn: 30,
+  uTurn: 90,
   /** Joining or crossing a busy road from a minor one. */
   giveWay: 8,
   trafficSignals: 10,
@@ -61,6 +62,11 @@ export function computeRidingSeconds(arc: StreetArc): number {
   if (way.street.isPushed) return computeSeconds(lengthM, way.street.kind === 'steps' ? STEPS_KMH : PUSHING_KMH);
   // Nobody rides up a hill more slowly than they can push.
   return Math.min(computeSeconds(computeLevelEquivalentM(arc), getLevelKmh(way)), computeSeconds(lengthM, PUSHING_KMH));
+}
+
+/** Likely to be too muddy or stony for an everyday bicycle. */
+export function isRoughWay(way: WayAttributes): boolean {
+  return getLevelKmh(way) <= MAX_ROUGH_KMH;
 }
 
 function getLevelKmh({

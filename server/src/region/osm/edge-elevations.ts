@@ -1,5 +1,6 @@
 import type { Coordinate } from '../../geo/coordinate.js';
 import type { ElevationModel } from '../elevation/elevation-model.js';
+import { getOrInsert } from '../get-or-insert.js';
 import type { OsmNode } from './osm-data.js';
 import type { StreetEdge } from './street-edges.js';
 
@@ -31,11 +32,8 @@ function computeStructureNodeElevations(
   getGroundM: (coordinate: Coordinate) => number,
 ): Map<OsmNode, StructureNode> {
   const nodes = new Map<OsmNode, StructureNode>();
-  const getNode = (osmNode: OsmNode) => {
-    const node = nodes.get(osmNode) ?? { elevationM: getGroundM(osmNode), links: [] };
-    nodes.set(osmNode, node);
-    return node;
-  };
+  const getNode = (osmNode: OsmNode) =>
+    getOrInsert(nodes, osmNode, () => ({ elevationM: getGroundM(osmNode), links: [] }));
   const groundNodes = new Set<OsmNode>();
   for (const { way, startNode, endNode, lengthM } of edges) {
     if (way.isStructure) {

@@ -5,6 +5,7 @@ import {
   isForwardArc,
   type TurnTable,
 } from '../../routing/street/street-graph.js';
+import { getOrInsert } from '../get-or-insert.js';
 import { ACCESS_KEYS } from './access-rules.js';
 import type { OsmData, OsmNode, OsmRelation } from './osm-data.js';
 import type { StreetEdge } from './street-edges.js';
@@ -36,7 +37,7 @@ export function listTurns(osm: OsmData, edges: StreetEdge[]): { table: TurnTable
 
   const arcsByStartNode = new Map<OsmNode, number[]>();
   for (let arc = 0; arc < arcCount; arc++) {
-    arcsByStartNode.set(getStartNode(arc), [...(arcsByStartNode.get(getStartNode(arc)) ?? []), arc]);
+    getOrInsert(arcsByStartNode, getStartNode(arc), () => []).push(arc);
   }
   const restrictionsByApproach = groupRestrictions(osm);
 
@@ -79,8 +80,7 @@ function groupRestrictions(osm: OsmData): Map<string, OsmRelation[]> {
     const hasTarget = listMemberIds(relation, 'way', 'to').some((wayId) => osm.ways.has(wayId));
     if (!relation.tags.type?.startsWith('restriction') || viaNodeId === undefined || !hasTarget) continue;
     for (const wayId of listMemberIds(relation, 'way', 'from')) {
-      const key = `${wayId}/${viaNodeId}`;
-      groups.set(key, [...(groups.get(key) ?? []), relation]);
+      getOrInsert(groups, `${wayId}/${viaNodeId}`, () => []).push(relation);
     }
   }
   return groups;

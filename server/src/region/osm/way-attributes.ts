@@ -28,7 +28,7 @@ export interface WayAttributes {
   ridingClass: RidingClass;
   hasCycleLane: boolean;
   isSignedCycleRoute: boolean;
-  /** The speed limit is 50 mph or more on a classified road. */
+  /** The speed limit is 50 mph or more on an A or B road. */
   isFastRoad: boolean;
   /** A bridge or tunnel, which does not follow the ground. */
   isStructure: boolean;
@@ -40,24 +40,36 @@ const KILOMETRES_PER_MILE = 1.609;
 
 /** The ways that at least one mode can use. */
 export function readWayAttributes(osm: OsmData): WayAttributes[] {
-  const signedWayIds = new Set(
-    [...osm.relations.values()]
-      .filter(({ tags }) => tags.route === 'bicycle' && tags.state !== 'proposed')
-      .flatMap(({ members }) => members.filter(({ type }) => type === 'way').map(({ ref }) => ref)),
-  );
+  const cycleRoutesByWayId = groupCycleRoutes(osm);
   return [...osm.ways.values()]
     .flatMap((way) => {
       const highway = getHighway(way.tags);
-      return highway ? [describeWay(way, highway, signedWayIds.has(way.id))] : [];
+      return highway ? [describeWay(way, highway, cycleRoutesByWayId.get(way.id))] : [];
     })
     .filter(({ isWalkable, bicycle, bus }) => isWalkable || isOpen(bicycle) || isOpen(bus));
+}
+
+/** The tags of a signed cycle route that uses each way; a national route in preference to others. */
+function groupCycleRoutes(osm: OsmData): Map<number, OsmTags> {
+  const routesByWayId = new Map<number, OsmTags>();
+  for (const { tags, members } of osm.relations.values()) {
+    if (tags.route !== 'bicycle' || tags.state === 'proposed') continue;
+    for (const { type, ref } of members) {
+      if (type === 'way' && routesByWayId.get(ref)?.network !== 'ncn') routesByWayId.set(ref, tags);
+    }
+  }
+  return routesByWayId;
+}
+
+function getCycleRouteName({ network, ref = '' }: OsmTags): string | undefined {
+  return network === 'ncn' && /^\d+$/.test(ref) ? `National Cycle Route ${ref}` : undefined;
 }
 
 function isOpen({ forward, backward }: Directions): boolean {
   return forward || backward;
 }
 
-function describeWay(osmWay: OsmWay, highway: Highway, isInCycleRoute: boolean): WayAttributes {
+function describeWay(osmWay: OsmWay, highway: Highway, cycleRoute: OsmTags | undefined): WayAttributes {
   const { tags } = osmWay;
   const isPushed = mustPushBicycle(tags);
   const ridingClass = getRidingClass(tags, highway);
@@ -66,6 +78,7 @@ function describeWay(osmWay: OsmWay, highway: Highway, isInCycleRoute: boolean):
     highway,
     street: {
       name: tags.name ?? (highway.kind === 'road' ? tags.ref : undefined),
+      cycleRouteName: cycleRoute && getCycleRouteName(cycleRoute),
       kind: getWayKind(tags, highway, ridingClass),
       traffic: getTrafficLevel(ridingClass),
       isRoundabout: isRoundabout(tags) && highway.kind === 'road',
@@ -77,8 +90,8 @@ function describeWay(osmWay: OsmWay, highway: Highway, isInCycleRoute: boolean):
     bus: getDirections(tags, 'bus'),
     ridingClass,
     hasCycleLane: listCyclewayValues(tags).some((value) => value === 'lane' || value === 'share_busway'),
-    isSignedCycleRoute: isInCycleRoute || [tags.ncn, tags.rcn, tags.lcn].includes('yes'),
-    isFastRoad: BUSY_CLASSES.has(ridingClass) && getSpeedLimitMph(tags) >= 50,
+    isSignedCycleRoute: cycleRoute !== undefined || [tags.ncn, tags.rcn, tags.lcn].includes('yes'),
+    isFastRoad: BUSY_CLASSES.has(ridingClass) && ridingClass !== 'tertiary' && getSpeedLimitMph(tags) >= 50,
     isStructure: (tags.bridge ?? 'no') !== 'no' || (tags.tunnel ?? 'no') !== 'no',
   };
 }

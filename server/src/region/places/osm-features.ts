@@ -1,5 +1,6 @@
 import { computeDistanceM, type Coordinate } from '../../geo/index.js';
 import { roundDegrees } from '../../routing/street/route-line.js';
+import { getOrInsert } from '../get-or-insert.js';
 import { getWayNodes, NO_TAGS, type OsmData, type OsmTags } from '../osm/osm-data.js';
 
 /** A tagged node, way or multipolygon. */
@@ -61,10 +62,7 @@ export function groupByKey<Item>(items: Item[], getKey: (item: Item) => string |
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = getKey(item);
-    if (key === undefined) continue;
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
+    if (key !== undefined) getOrInsert(groups, key, () => []).push(item);
   }
   return groups;
 }

@@ -28,6 +28,8 @@ export interface DecisionPoint {
   approachBearing: number;
   exitBearing: number;
   exitNumber?: number;
+  /** Which side the route takes where another branch could be mistaken for it. */
+  forkSide?: 'left' | 'right';
 }
 
 /** A change of direction below this is "straight on". */
@@ -38,6 +40,8 @@ const FORK_MARGIN_ANGLE = 20;
 const BEARING_DISTANCE_M = 15;
 /** Two turns closer than this are one manoeuvre, as at a staggered crossing. */
 const MIN_STEP_LENGTH_M = 15;
+/** Going straight on into a street for less than this is not worth announcing. */
+const MIN_CONTINUATION_LENGTH_M = 50;
 
 export function findDecisionPoints(route: TracedRoute): DecisionPoint[] {
   const { graph, spans } = route;
@@ -51,8 +55,9 @@ export function findDecisionPoints(route: TracedRoute): DecisionPoint[] {
       const { point, lastSpanIndex } = followRoundabout(route, spanIndex);
       points.push(point);
       spanIndex = lastSpanIndex;
-    } else if (needsInstruction(route, spanIndex, points[points.length - 1].way)) {
-      addTurn(route, points, createPoint(route, spanIndex, 'turn'));
+    } else {
+      const turn = findTurnPoint(route, spanIndex, points[points.length - 1].way);
+      if (turn) addTurn(route, points, turn);
     }
   }
   return points;
@@ -93,25 +98,32 @@ function isRoad({ kind }: StreetWay): boolean {
   return kind === 'road' || kind === 'serviceRoad';
 }
 
-function needsInstruction(route: TracedRoute, spanIndex: number, announcedWay: StreetWay): boolean {
+/** The instruction for the junction at the start of a span, unless the way ahead is obvious. */
+function findTurnPoint(route: TracedRoute, spanIndex: number, announcedWay: StreetWay): DecisionPoint | undefined {
   const { graph, spans } = route;
   const fromArc = spans[spanIndex - 1].arc;
   const toArc = spans[spanIndex].arc;
   const way = getArcWay(graph, toArc);
-  if (toArc === getReverseArc(fromArc) || isDifferentStreet(way, announcedWay)) return true;
-
-  const angle = Math.abs(graph.turnAngles[findTurn(graph, fromArc, toArc)]);
+  const angle = graph.turnAngles[findTurn(graph, fromArc, toArc)];
   const isOnRoad = way.kind === 'road' && getArcWay(graph, fromArc).kind === 'road';
-  return listOtherTurns(route, spanIndex).some((turn) => {
+
+  const confusableTurn = listOtherTurns(route, spanIndex).find((turn) => {
     const branch = getArcWay(graph, graph.turnArcs[turn]);
     // Nobody following a road leaves it for a path or a driveway without being told to.
     if (isOnRoad && branch.kind !== 'road') return false;
     if (route.isCycling && branch.isPushed && !way.isPushed) return false;
-    const isStreetClear = way.name !== undefined && way.name !== branch.name;
-    const branchAngle = Math.abs(graph.turnAngles[turn]);
-    if (isStreetClear) return angle > STRAIGHT_ANGLE && branchAngle < angle;
-    return branchAngle < angle + FORK_MARGIN_ANGLE;
+    const extraAngle = Math.abs(graph.turnAngles[turn]) - Math.abs(angle);
+    const isToldApartByName = way.name !== undefined && way.name !== branch.name;
+    return isToldApartByName ? Math.abs(angle) > STRAIGHT_ANGLE && extraAngle < 0 : extraAngle < FORK_MARGIN_ANGLE;
   });
+  if (confusableTurn !== undefined) {
+    return {
+      ...createPoint(route, spanIndex, 'turn'),
+      forkSide: angle < graph.turnAngles[confusableTurn] ? 'left' : 'right',
+    };
+  }
+  const isNeeded = toArc === getReverseArc(fromArc) || isDifferentStreet(way, announcedWay);
+  return isNeeded ? createPoint(route, spanIndex, 'turn') : undefined;
 }
 
 /** An unnamed piece of a road or path, such as a bridge, continues the one announced before it. */
@@ -133,18 +145,23 @@ function listOtherTurns({ graph, table, spans }: TracedRoute, spanIndex: number)
   return turns;
 }
 
-/** Appends `turn`, or folds it into a turn or departure just before it. */
+/** Appends `turn`, unless it and the point just before it are better given as one. */
 function addTurn({ line }: TracedRoute, points: DecisionPoint[], turn: DecisionPoint): void {
   const previous = points[points.length - 1];
-  const isClose = line.offsetsM[turn.polylineIndex] - line.offsetsM[previous.polylineIndex] < MIN_STEP_LENGTH_M;
-  if (!isClose || previous.type === 'roundabout' || previous.way.kind === 'steps') {
-    points.push(turn);
-    return;
-  }
-  previous.way = turn.way;
-  previous.exitBearing = turn.exitBearing;
-  const isStraightOn = previous.type === 'turn' && Math.abs(getPointAngle(previous)) < STRAIGHT_ANGLE;
-  if (isStraightOn && !isDifferentStreet(previous.way, points[points.length - 2].way)) points.pop();
+  const gapM = line.offsetsM[turn.polylineIndex] - line.offsetsM[previous.polylineIndex];
+  const canMerge = previous.type !== 'roundabout' && previous.way.kind !== 'steps';
+  let point = turn;
+  if (canMerge && gapM < MIN_STEP_LENGTH_M) {
+    points.pop();
+    point = { ...previous, way: turn.way, exitBearing: turn.exitBearing, forkSide: undefined };
+  } else if (canMerge && gapM < MIN_CONTINUATION_LENGTH_M && isContinuation(previous)) points.pop();
+
+  const isRedundant = isContinuation(point) && !isDifferentStreet(point.way, points[points.length - 1].way);
+  if (!isRedundant) points.push(point);
+}
+
+function isContinuation(point: DecisionPoint): boolean {
+  return point.type === 'turn' && !point.forkSide && Math.abs(getPointAngle(point)) < STRAIGHT_ANGLE;
 }
 
 /** `lastSpanIndex` is the last span that the instruction covers. */

@@ -57,7 +57,7 @@ export function buildSteps(route: TracedRoute): StreetStep[] {
     const [lat, lon] = line.polyline[polylineIndex];
     return {
       maneuver: point.type === 'turn' ? classifyTurn(point) : point.type,
-      instruction: formatInstruction(point, route.isCycling),
+      instruction: formatInstruction(point, points[stepIndex - 1], route.isCycling),
       streetName: point.way.name,
       lat,
       lon,
@@ -70,21 +70,22 @@ export function buildSteps(route: TracedRoute): StreetStep[] {
 function classifyTurn(point: DecisionPoint): Turn {
   const angle = getPointAngle(point);
   const magnitude = Math.abs(angle);
-  if (magnitude < STRAIGHT_ANGLE / 2) return 'straight';
+  if (point.forkSide && magnitude < STRAIGHT_ANGLE) return point.forkSide === 'left' ? 'slightLeft' : 'slightRight';
+  if (magnitude < 25) return 'straight';
   if (magnitude < 50) return angle < 0 ? 'slightLeft' : 'slightRight';
   if (magnitude < 135) return angle < 0 ? 'left' : 'right';
   if (magnitude < 170) return angle < 0 ? 'sharpLeft' : 'sharpRight';
   return 'uTurn';
 }
 
-function formatInstruction(point: DecisionPoint, isCycling: boolean): string {
+function formatInstruction(point: DecisionPoint, previous: DecisionPoint | undefined, isCycling: boolean): string {
   switch (point.type) {
     case 'depart': {
       const heading = `Head ${COMPASS_POINTS[Math.round(point.exitBearing / 45) % 8]} on ${getWayLabel(point.way)}`;
       return isCycling && point.way.isPushed ? `${heading}, pushing your bike` : heading;
     }
     case 'turn': {
-      const turn = formatTurn(point);
+      const turn = formatTurn(point, previous !== undefined && getWayLabel(previous.way) === getWayLabel(point.way));
       return turn[0].toUpperCase() + turn.slice(1);
     }
     case 'dismount':
@@ -96,9 +97,10 @@ function formatInstruction(point: DecisionPoint, isCycling: boolean): string {
   }
 }
 
-function formatTurn(point: DecisionPoint): string {
+function formatTurn(point: DecisionPoint, isSameStreet = false): string {
   const turn = classifyTurn(point);
-  if (point.way.kind !== 'steps') return `${TURN_PHRASES[turn]} onto ${getWayLabel(point.way)}`;
+  const preposition = isSameStreet ? 'along' : 'onto';
+  if (point.way.kind !== 'steps') return `${TURN_PHRASES[turn]} ${preposition} ${getWayLabel(point.way)}`;
   return turn === 'straight' ? 'take the steps' : `${TURN_PHRASES[turn]} and take the steps`;
 }
 
@@ -110,5 +112,7 @@ function formatRoundabout({ way, exitNumber }: DecisionPoint): string {
 }
 
 function getWayLabel(way: StreetWay): string {
-  return way.name ?? (way.isRoundabout ? 'the roundabout' : UNNAMED_WAY_LABELS[way.kind]);
+  if (way.name !== undefined) return way.name;
+  if (way.isRoundabout) return 'the roundabout';
+  return way.cycleRouteName ?? UNNAMED_WAY_LABELS[way.kind];
 }

@@ -107,9 +107,16 @@ export function listOrigins(graph: StreetGraph, table: CostTable, snap: Snap, co
 
 /** The positions at which a route can reach `snap`, each with the given `cost`. */
 export function listDestinations(graph: StreetGraph, table: CostTable, snap: Snap, cost: number): ArcPosition[] {
-  return listOutwardPositions(graph, snap, cost)
-    .map(({ arc, fraction }) => ({ arc: getReverseArc(arc), fraction: 1 - fraction, cost }))
-    .filter(({ arc }) => table.arcCosts[arc] < Infinity);
+  const outwardPositions = listOutwardPositions(graph, snap, cost);
+  const inwardPositions = outwardPositions.map(({ arc, fraction }) => ({
+    arc: getReverseArc(arc),
+    fraction: 1 - fraction,
+    cost,
+  }));
+  // A route that starts at the same junction is already there, on an outward arc.
+  return [...inwardPositions, ...outwardPositions.filter(({ fraction }) => fraction === 0)].filter(
+    ({ arc }) => table.arcCosts[arc] < Infinity,
+  );
 }
 
 /** A snap at a junction is on all of its edges: the one that was chosen may be one-way. */

@@ -12,6 +12,8 @@ export type TrafficLevel = 'trafficFree' | 'quiet' | 'busy';
 /** What instructions and route summaries need to know about an OSM way. */
 export interface StreetWay {
   name: string | undefined;
+  /** Most cycle paths have no name, but the signs on them show this. */
+  cycleRouteName: string | undefined;
   kind: WayKind;
   traffic: TrafficLevel;
   isRoundabout: boolean;
