@@ -1,7 +1,8 @@
-/** The Hereabouts mark on a 100 by 100 canvas: an "h" drawn as a route, with a stop at its end. */
+/** The Hereabouts mark: an "h" drawn as a route, with a stop at its end. */
 export const LOGO = {
   size: 100,
+  cornerRadius: 24,
   strokeWidth: 9,
-  routePath: 'M33 20V76M33 58C33 46 41 40 50 40C60 40 66 47 66 57V61',
-  stop: { cx: 66, cy: 72, r: 8.5, strokeWidth: 6 },
+  routePath: 'M32 22V76M32 57C32 45 40 38 49 38C59 38 65 45 65 54V58',
+  stop: { cx: 65, cy: 69, r: 8.5, strokeWidth: 6 },
 } as const;

@@ -11,9 +11,9 @@ export function Wordmark() {
   return (
     <View className="items-center gap-2">
       <Svg aria-hidden width={72} height={72} viewBox={`0 0 ${LOGO.size} ${LOGO.size}`}>
-        <Rect width={LOGO.size} height={LOGO.size} rx={26} fill={accent} />
+        <Rect width={LOGO.size} height={LOGO.size} rx={LOGO.cornerRadius} fill={accent} />
         <Path d={LOGO.routePath} fill="none" stroke={background} strokeWidth={LOGO.strokeWidth} strokeLinecap="round" />
-        <Circle {...LOGO.stop} fill={accent} stroke={background} />
+        <Circle {...LOGO.stop} fill="none" stroke={background} />
       </Svg>
       <Text variant="tabTitle">Hereabouts</Text>
     </View>
