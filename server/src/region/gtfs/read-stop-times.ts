@@ -69,18 +69,16 @@ export class StopTimeTable {
     });
   }
 
-  /** Returns new objects, ordered by `stop_sequence`. */
+  /** Returns new objects, in the order of the file's rows. */
   listStopTimes(trip: FeedTrip): StopTime[] {
-    return (this.rowIndexesByTrip.get(trip) ?? [])
-      .map((rowIndex) => ({
-        stopIndex: this.stopIndexes.get(rowIndex),
-        sequence: this.sequences.get(rowIndex),
-        arrivalTime: this.arrivalTimes.get(rowIndex),
-        departureTime: this.departureTimes.get(rowIndex),
-        canBoard: this.pickupTypes.get(rowIndex) !== NOT_AVAILABLE,
-        canAlight: this.dropOffTypes.get(rowIndex) !== NOT_AVAILABLE,
-        headsign: this.headsigns[this.headsignIndexes.get(rowIndex)],
-      }))
-      .sort((first, second) => first.sequence - second.sequence);
+    return (this.rowIndexesByTrip.get(trip) ?? []).map((rowIndex) => ({
+      stopIndex: this.stopIndexes.get(rowIndex),
+      sequence: this.sequences.get(rowIndex),
+      arrivalTime: this.arrivalTimes.get(rowIndex),
+      departureTime: this.departureTimes.get(rowIndex),
+      canBoard: this.pickupTypes.get(rowIndex) !== NOT_AVAILABLE,
+      canAlight: this.dropOffTypes.get(rowIndex) !== NOT_AVAILABLE,
+      headsign: this.headsigns[this.headsignIndexes.get(rowIndex)],
+    }));
   }
 }

@@ -1,13 +1,11 @@
 import { computeDistanceM, type Coordinate } from '../../geo/index.js';
 import { SECONDS_PER_DAY } from '../../routing/transit/calendar.js';
-import type { Finding } from '../findings.js';
 import { NO_TIME } from './gtfs-time.js';
+import { orderStopTimes, type ReportTrip } from './order-stop-times.js';
 import type { StopTime } from './read-stop-times.js';
 
 /** A time this soon after the previous one, on the next day, has wrapped at midnight. */
 const MAX_WRAP_GAP_SECONDS = 6 * 3600;
-
-export type ReportTrip = (kind: Finding['kind'], description: string) => void;
 
 /**
  * Returns a trip's stop times with no empty or decreasing time, or undefined if the trip must be skipped.
@@ -20,14 +18,9 @@ export function repairStopTimes(
 ): StopTime[] | undefined {
   const skipTrip = (description: string) => void report('skipped', description);
 
-  const stopTimes = rawStopTimes.filter(
-    (stopTime, index) => index === 0 || !isSameCall(stopTime, rawStopTimes[index - 1]),
-  );
+  const stopTimes = orderStopTimes(rawStopTimes, report);
+  if (!stopTimes) return skipTrip('trips with different stop times under one stop_sequence');
   if (stopTimes.length < 2) return skipTrip('trips with fewer than two stop times');
-  if (stopTimes.some(({ sequence }, index) => index > 0 && sequence === stopTimes[index - 1].sequence)) {
-    return skipTrip('trips with different stop times under one stop_sequence');
-  }
-  if (stopTimes.length < rawStopTimes.length) report('repaired', 'trips with a repeated row, read once');
 
   for (const stopTime of stopTimes) {
     if (stopTime.arrivalTime === NO_TIME) stopTime.arrivalTime = stopTime.departureTime;
@@ -44,14 +37,6 @@ export function repairStopTimes(
   if (timedStopTimes.length < stopTimes.length) report('repaired', 'trips with empty times, interpolated by distance');
   interpolateTimes(stopTimes, stops);
   return stopTimes;
-}
-
-function isSameCall(first: StopTime, second: StopTime): boolean {
-  return (
-    first.sequence === second.sequence &&
-    first.stopIndex === second.stopIndex &&
-    first.departureTime === second.departureTime
-  );
 }
 
 function hasTime(stopTime: StopTime): boolean {

@@ -6,9 +6,10 @@ import type { GtfsFeed } from './gtfs-feed.js';
 import { hasImpossibleTimes } from './impossible-times.js';
 import { inferDirections } from './infer-directions.js';
 import { Int32List } from './int32-list.js';
+import type { ReportTrip } from './order-stop-times.js';
 import { MAX_STOP_TIME_COUNT, type StopTime } from './read-stop-times.js';
 import type { FeedTrip } from './read-trips.js';
-import { repairStopTimes, type ReportTrip } from './repair-stop-times.js';
+import { repairStopTimes } from './repair-stop-times.js';
 import { ServiceTable } from './service-table.js';
 
 const MAX_STOP_TIMES_PER_TRIP = 1000;

@@ -85,6 +85,22 @@ describe('rows', () => {
     expect(findTrip(timetable, 'T1')).toBeUndefined();
   });
 
+  test('follows the rows when stop_sequence restarts and the times continue', async () => {
+    const { timetable } = await readFeed({
+      'stop_times.txt': `${FEED_FILES['stop_times.txt']}T1,08:12:00,08:12:00,B2,1`,
+    });
+
+    expect(formatCalls(timetable, findTrip(timetable, 'T1'))).toBe('A 08:00, B 08:05, C 08:10, B2 08:12');
+  });
+
+  test('skips a trip whose stop_sequence restarts hours later', async () => {
+    const { timetable } = await readFeed({
+      'stop_times.txt': `${FEED_FILES['stop_times.txt']}T1,17:00:00,17:00:00,A,1`,
+    });
+
+    expect(findTrip(timetable, 'T1')).toBeUndefined();
+  });
+
   test('keeps the other calls of a trip whose stop has no position', async () => {
     const { timetable } = await readFeed({ 'stops.txt': FEED_FILES['stops.txt'].replace('52.010,-1.5001', '0,0') });
 
