@@ -2,7 +2,7 @@ import type { Journey } from './journey.js';
 import { computeWalkSeconds, WALK_RELUCTANCE, type Mobility } from './routing-rules.js';
 
 /** A passenger takes one more vehicle only to save at least this much time. */
-const BOARDING_COST_SECONDS = 240;
+const BOARDING_COST_SECONDS = 300;
 /** Leaving later or arriving earlier than needed is worth less than the reverse costs: the passenger may have no use for it. */
 const TIME_GAIN_WEIGHT = 0.25;
 

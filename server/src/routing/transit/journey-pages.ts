@@ -1,9 +1,8 @@
 import { SECONDS_PER_DAY } from './calendar.js';
 import { beatsWalking, selectUsefulJourneys } from './journey-comparison.js';
 import type { Journey } from './journey.js';
-import type { StopWalk } from './routing-rules.js';
 import { MAX_SHIFT_SECONDS } from './stop-choice.js';
-import type { TimeWindow, TransitQuery, TransitRouter } from './transit-router.js';
+import type { TransitQuery, TransitRouter } from './transit-router.js';
 
 /**
  * Journeys are paged by their "page time": the departure in a forward search and the arrival in a backward one. A
@@ -34,8 +33,6 @@ const FIRST_WINDOW_SECONDS = 80 * 60;
 /** A page ends this long after its first journey, so that tonight's last bus is not listed with tomorrow's. */
 const MAX_PAGE_SPAN_SECONDS = 5 * 3600;
 const MAX_SEARCH_SECONDS = 7 * SECONDS_PER_DAY;
-/** Stops this much further away than the nearest one still count as near the door. */
-const NEAR_STOP_MARGIN_M = 300;
 
 export function getFirstPageBoundary({ direction, time }: TransitQuery): PageBoundary {
   return { side: direction === 'forward' ? 'later' : 'earlier', time };
@@ -51,7 +48,7 @@ export function findPageJourneys(router: TransitRouter, query: TransitQuery, req
   const getOffset = (journey: Journey) => sign * (getPageTime(query, journey) - boundary.time);
   const meetsRequest = (journey: Journey) =>
     query.direction === 'forward' ? journey.departureTime >= query.time : journey.arrivalTime <= query.time;
-  const queries = listQueryVariants(query);
+  const searchWindow = router.createWindowSearch(query);
 
   let maxOffset =
     boundary.side === 'later' ? MAX_SEARCH_SECONDS : Math.min(MAX_SEARCH_SECONDS, boundary.time - request.minTime);
@@ -64,8 +61,8 @@ export function findPageJourneys(router: TransitRouter, query: TransitQuery, req
       searchedOffset + Math.max(FIRST_WINDOW_SECONDS, searchedOffset),
       maxOffset + MAX_SHIFT_SECONDS,
     );
-    const windows = splitAtUtcMidnight(boundary.time + sign * searchedOffset, boundary.time + sign * nextOffset);
-    const found = windows.flatMap((window) => queries.flatMap((variant) => router.findJourneys(variant, window)));
+    const times = [searchedOffset, nextOffset].map((offset) => boundary.time + sign * offset);
+    const found = searchWindow({ fromTime: Math.min(...times), toTime: Math.max(...times) });
     searchedOffset = nextOffset;
 
     candidates.push(...found.filter((journey) => beatsWalking(journey, walkingDistanceM, query.mobility)));
@@ -100,29 +97,4 @@ export function createPage(
 
 function getPageTime({ direction }: TransitQuery, journey: Journey): number {
   return direction === 'forward' ? journey.departureTime : journey.arrivalTime;
-}
-
-/** The search minimises time, so a slower bus that passes the door is only found once the distant stops are left out. */
-function listQueryVariants(query: TransitQuery): TransitQuery[] {
-  const accessWalks = selectNearWalks(query.accessWalks);
-  const egressWalks = selectNearWalks(query.egressWalks);
-  const hasDistantStops =
-    accessWalks.length < query.accessWalks.length || egressWalks.length < query.egressWalks.length;
-  return hasDistantStops ? [query, { ...query, accessWalks, egressWalks }] : [query];
-}
-
-function selectNearWalks(walks: StopWalk[]): StopWalk[] {
-  const shortestM = Math.min(...walks.map((walk) => walk.distanceM));
-  return walks.filter((walk) => walk.distanceM <= shortestM + NEAR_STOP_MARGIN_M);
-}
-
-function splitAtUtcMidnight(oneEnd: number, otherEnd: number): TimeWindow[] {
-  const lastTime = Math.max(oneEnd, otherEnd);
-  const windows: TimeWindow[] = [];
-  for (let fromTime = Math.min(oneEnd, otherEnd); fromTime <= lastTime;) {
-    const nextMidnight = (Math.floor(fromTime / SECONDS_PER_DAY) + 1) * SECONDS_PER_DAY;
-    windows.push({ fromTime, toTime: Math.min(nextMidnight - 1, lastTime) });
-    fromTime = nextMidnight;
-  }
-  return windows;
 }

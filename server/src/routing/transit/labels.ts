@@ -23,6 +23,8 @@ export interface Labels {
   egressDurations: Int32Array;
   /** Nodes whose ready time improved in the previous round. */
   readyNodes: IndexSet;
+  /** For each of `readyNodes`, its ready time before that. Departures from then on have already been explored. */
+  previousReadyTimes: Int32Array;
   /** Nodes whose alight time improved in this round. */
   alightedNodes: IndexSet;
 }
@@ -40,6 +42,7 @@ export function createLabels(nodeCount: number, maxRides: number): Labels {
     destinationTimes: new Int32Array(maxRides + 1),
     egressDurations: new Int32Array(nodeCount),
     readyNodes: new IndexSet(nodeCount),
+    previousReadyTimes: new Int32Array(nodeCount),
     alightedNodes: new IndexSet(nodeCount),
   };
 }
@@ -55,13 +58,17 @@ export function resetLabels({ rounds, destinationTimes, egressDurations }: Label
 
 // A time achieved with some number of rides is also achieved with "at most" more, so each setter updates later rounds.
 
-export function setAlightTime(rounds: Round[], roundIndex: number, node: number, time: number): void {
+export function setAlightTime({ rounds, alightedNodes }: Labels, roundIndex: number, node: number, time: number): void {
+  alightedNodes.add(node);
   for (let index = roundIndex; index < rounds.length && time < rounds[index].alightTimes[node]; index++) {
     rounds[index].alightTimes[node] = time;
   }
 }
 
-export function setReadyTime(rounds: Round[], roundIndex: number, node: number, time: number): void {
+export function setReadyTime(labels: Labels, roundIndex: number, node: number, time: number): void {
+  const { rounds, readyNodes, previousReadyTimes } = labels;
+  if (!readyNodes.has(node)) previousReadyTimes[node] = rounds[roundIndex].readyTimes[node];
+  readyNodes.add(node);
   for (let index = roundIndex; index < rounds.length && time < rounds[index].readyTimes[node]; index++) {
     rounds[index].readyTimes[node] = time;
   }

@@ -11,6 +11,8 @@ export interface Line {
   runs: Run[];
   arrivals: Int32Array;
   departures: Int32Array;
+  /** The least time that any run takes from each position to the next. */
+  minHopDurations: Int32Array;
 }
 
 export function getArrival(line: Line, runIndex: number, position: number): number {
@@ -32,6 +34,12 @@ export function findFirstRun(line: Line, position: number, time: number, runLimi
     else high = middle;
   }
   return low;
+}
+
+/** `fromTime` is inclusive and `toTime` exclusive. */
+export function hasDepartureBetween(line: Line, position: number, fromTime: number, toTime: number): boolean {
+  const runIndex = findFirstRun(line, position, fromTime, line.runs.length);
+  return runIndex < line.runs.length && getDeparture(line, runIndex, position) < toTime;
 }
 
 export function buildLines(runs: Run[], origin: number): Line[] {
@@ -62,6 +70,7 @@ function createLine(runs: Run[], origin: number): Line {
     runs,
     arrivals: new Int32Array(runs.length * positionCount),
     departures: new Int32Array(runs.length * positionCount),
+    minHopDurations: new Int32Array(positionCount - 1),
   };
   let position = 0;
   for (const calls of sequences) {
@@ -72,7 +81,16 @@ function createLine(runs: Run[], origin: number): Line {
     }
   }
   runs.forEach((run, runIndex) => writeRunTimes(line, run, runIndex * positionCount, origin));
+  for (let hop = 0; hop < positionCount - 1; hop++) line.minHopDurations[hop] = findMinHopDuration(line, hop);
   return line;
+}
+
+function findMinHopDuration(line: Line, position: number): number {
+  let duration = Infinity;
+  for (let runIndex = 0; runIndex < line.runs.length; runIndex++) {
+    duration = Math.min(duration, getArrival(line, runIndex, position + 1) - getDeparture(line, runIndex, position));
+  }
+  return duration;
 }
 
 function writeRunTimes({ arrivals, departures }: Line, run: Run, firstIndex: number, origin: number): void {
@@ -114,6 +132,7 @@ export function reverseLine(line: Line): Line {
     runs: line.runs.toReversed(),
     arrivals: reverseTimes(line.departures),
     departures: reverseTimes(line.arrivals),
+    minHopDurations: line.minHopDurations.toReversed(),
   };
 }
 

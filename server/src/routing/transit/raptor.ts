@@ -1,6 +1,7 @@
 import { IndexSet } from './index-set.js';
-import { resetLabels, setAlightTime, setDestinationTime, setReadyTime, type Labels } from './labels.js';
-import { findFirstRun, getArrival, getDeparture, type Line } from './lines.js';
+import { resetLabels, setAlightTime, setDestinationTime, setReadyTime, UNREACHED, type Labels } from './labels.js';
+import { findFirstRun, getArrival, getDeparture, hasDepartureBetween, type Line } from './lines.js';
+import type { LowerBounds } from './lower-bounds.js';
 import type { Network } from './network.js';
 import { NO_INDEX } from './timetable.js';
 import type { Transfers } from './transfers.js';
@@ -12,15 +13,19 @@ export interface Endpoint {
   durationSeconds: number;
 }
 
-/** All times are network times. */
-export interface RaptorQuery {
+export interface SearchSpace {
   network: Network;
   transfers: Transfers;
   origins: Endpoint[];
   destinations: Endpoint[];
+  maxDurationSeconds: number;
+}
+
+export interface RaptorQuery extends SearchSpace {
+  lowerBounds: LowerBounds;
+  /** Network times, like all times in the search. */
   firstStartTime: number;
   lastStartTime: number;
-  maxDurationSeconds: number;
 }
 
 export interface LineRun {
@@ -75,13 +80,10 @@ class RaptorSearch {
   private searchFrom(startTime: number, origins: Endpoint[]): void {
     const { rounds, readyNodes, alightedNodes } = this.labels;
     setDestinationTime(this.labels, 0, startTime + this.query.maxDurationSeconds + 1);
-    for (const { node, durationSeconds } of origins) {
-      setReadyTime(rounds, 0, node, startTime + durationSeconds);
-      readyNodes.add(node);
-    }
+    for (const { node, durationSeconds } of origins) setReadyTime(this.labels, 0, node, startTime + durationSeconds);
 
     for (let roundIndex = 1; roundIndex < rounds.length && readyNodes.size > 0; roundIndex++) {
-      this.queueLines();
+      this.queueLines(roundIndex);
       this.scanQueuedLines(roundIndex);
       readyNodes.clear();
       this.recordArrival(roundIndex, startTime);
@@ -90,20 +92,40 @@ class RaptorSearch {
     }
   }
 
-  /** Queues each line that can be boarded at a ready node, with the first position where it can. */
-  private queueLines(): void {
-    const { firstBoardingIndexes, boardingLines, boardingPositions } = this.query.network;
+  /** Queues each line that has a departure which has only now become catchable, with the first position of one. */
+  private queueLines(roundIndex: number): void {
+    const { lines, firstBoardingIndexes, boardingLines, boardingPositions } = this.query.network;
     const { queuedLines, firstQueuedPositions } = this;
-    const { readyNodes } = this.labels;
+    const { rounds, readyNodes, previousReadyTimes } = this.labels;
     for (let index = 0; index < readyNodes.size; index++) {
       const node = readyNodes.values[index];
+      const fromTime = rounds[roundIndex - 1].readyTimes[node];
+      const toTime = Math.min(previousReadyTimes[node], this.computeBoardingDeadline(roundIndex, node));
+      if (fromTime >= toTime) continue;
       for (let boarding = firstBoardingIndexes[node]; boarding < firstBoardingIndexes[node + 1]; boarding++) {
         const lineIndex = boardingLines[boarding];
-        if (queuedLines.has(lineIndex) && firstQueuedPositions[lineIndex] <= boardingPositions[boarding]) continue;
+        const position = boardingPositions[boarding];
+        if (queuedLines.has(lineIndex) && firstQueuedPositions[lineIndex] <= position) continue;
+        if (!hasDepartureBetween(lines[lineIndex], position, fromTime, toTime)) continue;
         queuedLines.add(lineIndex);
-        firstQueuedPositions[lineIndex] = boardingPositions[boarding];
+        firstQueuedPositions[lineIndex] = position;
       }
     }
+  }
+
+  /** Boarding at `node` in this round at or after the result cannot improve the arrival for any number of rides. */
+  private computeBoardingDeadline(roundIndex: number, node: number): number {
+    const { lowerBounds } = this.query;
+    const { destinationTimes } = this.labels;
+    let deadline = -UNREACHED;
+    for (
+      let extraRides = 0;
+      extraRides < lowerBounds.length && roundIndex + extraRides < destinationTimes.length;
+      extraRides++
+    ) {
+      deadline = Math.max(deadline, destinationTimes[roundIndex + extraRides] - lowerBounds[extraRides][node]);
+    }
+    return deadline;
   }
 
   private scanQueuedLines(roundIndex: number): void {
@@ -114,7 +136,7 @@ class RaptorSearch {
 
   /** Rides along a line, alighting wherever that improves a node and switching to an earlier run wherever one is caught. */
   private scanLine(roundIndex: number, lineIndex: number): void {
-    const { rounds, readyNodes, alightedNodes, destinationTimes } = this.labels;
+    const { rounds, readyNodes, destinationTimes } = this.labels;
     const round = rounds[roundIndex];
     const { readyTimes } = rounds[roundIndex - 1];
     const timeLimit = destinationTimes[roundIndex];
@@ -127,11 +149,10 @@ class RaptorSearch {
       if (boardingNode !== NO_INDEX) {
         const time = getArrival(line, runIndex, position);
         if (time < timeLimit && time < round.alightTimes[node] && line.canAlight[position]) {
-          setAlightTime(rounds, roundIndex, node, time);
+          setAlightTime(this.labels, roundIndex, node, time);
           round.rideLines[node] = lineIndex;
           round.rideRuns[node] = runIndex;
           round.rideBoardingNodes[node] = boardingNode;
-          alightedNodes.add(node);
         }
       }
       if (readyNodes.has(node) && line.canBoard[position]) {
@@ -162,7 +183,7 @@ class RaptorSearch {
 
   private relaxTransfers(roundIndex: number): void {
     const { firstIndexes, toNodes, durations } = this.query.transfers;
-    const { rounds, readyNodes, alightedNodes, destinationTimes } = this.labels;
+    const { rounds, alightedNodes, destinationTimes } = this.labels;
     const { alightTimes, readyTimes, transferFromNodes } = rounds[roundIndex];
     const timeLimit = destinationTimes[roundIndex + 1];
     for (let index = 0; index < alightedNodes.size; index++) {
@@ -171,9 +192,8 @@ class RaptorSearch {
         const toNode = toNodes[transfer];
         const time = alightTimes[fromNode] + durations[transfer];
         if (time >= readyTimes[toNode] || time >= timeLimit) continue;
-        setReadyTime(rounds, roundIndex, toNode, time);
+        setReadyTime(this.labels, roundIndex, toNode, time);
         transferFromNodes[toNode] = fromNode;
-        readyNodes.add(toNode);
       }
     }
   }

@@ -1,5 +1,5 @@
 import { getArrival, getDeparture } from './lines.js';
-import type { Endpoint, LineRun, RaptorQuery, RunSequence } from './raptor.js';
+import type { Endpoint, LineRun, RunSequence, SearchSpace } from './raptor.js';
 import { computeWalkSeconds, WALK_RELUCTANCE, type Mobility } from './routing-rules.js';
 
 /** How much earlier a journey may start, or later it may end, in order to walk less. */
@@ -36,14 +36,14 @@ interface Alighting {
  * The search minimises time alone, so it would walk 300 m to gain a second, or change wherever it first can. This keeps
  * its vehicles and chooses where to board, change and alight by time and walking together, by dynamic programming.
  */
-export function chooseStops(query: RaptorQuery, sequence: RunSequence, mobility: Mobility, minStartTime: number): Path {
+export function chooseStops(space: SearchSpace, sequence: RunSequence, mobility: Mobility, minStartTime: number): Path {
   const { runs } = sequence;
-  let boardings = listFirstBoardings(query.origins, sequence, minStartTime);
+  let boardings = listFirstBoardings(space.origins, sequence, minStartTime);
   for (let index = 1; index < runs.length; index++) {
     const alightings = listAlightings(runs[index - 1], boardings);
-    boardings = listChanges(query, alightings, runs[index - 1], runs[index], mobility);
+    boardings = listChanges(space, alightings, runs[index - 1], runs[index], mobility);
   }
-  const { alighting, egress } = chooseEgress(query.destinations, sequence, boardings);
+  const { alighting, egress } = chooseEgress(space.destinations, sequence, boardings);
 
   const path: Path = { rides: [], walksM: [egress.distanceM] };
   let current: Alighting | undefined = alighting;
@@ -89,7 +89,7 @@ function listAlightings({ line }: LineRun, boardings: Boarding[]): Alighting[] {
 }
 
 function listChanges(
-  { transfers }: RaptorQuery,
+  { transfers }: SearchSpace,
   alightings: Alighting[],
   from: LineRun,
   to: LineRun,

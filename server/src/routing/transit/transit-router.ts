@@ -1,11 +1,13 @@
 import { LRUCache } from 'lru-cache';
+import { getOrInsert } from '../../region/get-or-insert.js';
 import { SECONDS_PER_DAY } from './calendar.js';
 import { buildCallSequences, type CallSequence } from './call-sequences.js';
 import { buildJourney, type Journey } from './journey.js';
 import { createLabels, type Labels } from './labels.js';
 import type { LiveUpdates } from './live-updates.js';
+import { computeLowerBounds, createZeroBounds, type LowerBounds } from './lower-bounds.js';
 import { buildNetwork, toNetworkTime, type Network } from './network.js';
-import { findRunSequences, type Endpoint, type RaptorQuery } from './raptor.js';
+import { findRunSequences, type Endpoint, type RunSequence, type SearchSpace } from './raptor.js';
 import { computeWalkSeconds, DEFAULT_ROUTING_RULES } from './routing-rules.js';
 import type { Footpaths, Mobility, RoutingRules, SearchDirection, StopWalk } from './routing-rules.js';
 import { listRuns } from './runs.js';
@@ -34,6 +36,8 @@ export interface TimeWindow {
 
 /** A week's search for the next journey fits, beside today's networks in each direction. */
 const MAX_CACHED_NETWORKS = 16;
+/** Stops this much further away than the nearest one still count as near the door. */
+const NEAR_STOP_MARGIN_M = 300;
 
 /** Searches one timetable. It keeps the indexes that it builds for each day, and never a result. */
 export class TransitRouter {
@@ -55,38 +59,66 @@ export class TransitRouter {
     this.labels = createLabels(this.stopNodes.nodes.length, rules.maxChanges + 1);
   }
 
+  /** Returns the earliest arrival, or the latest departure, for each number of changes that improves on fewer. */
+  findJourneys(query: TransitQuery): Journey[] {
+    const space = this.getSearchSpace(query, getUtcDayStart(query.time));
+    const startTime = toNetworkTime(space.network, query.time);
+    const raptorQuery = {
+      ...space,
+      lowerBounds: createZeroBounds(this.stopNodes.nodes.length),
+      firstStartTime: startTime,
+      lastStartTime: startTime,
+    };
+    return findRunSequences(raptorQuery, this.labels).map((sequence) => this.completeJourney(query, space, sequence));
+  }
+
   /**
-   * Returns the journeys in `window` that are best on departure, arrival and changes, and the best ones just beyond it
-   * in the direction of the search. The default window is the instant `query.time`: the result is then the earliest
-   * arrival, or latest departure, for each number of changes. `window` must lie within one UTC day.
+   * Returns a function that finds the journeys of a window that are best on departure, arrival and changes, and the
+   * best ones just beyond the window in the direction of the search.
    */
-  findJourneys(query: TransitQuery, window: TimeWindow = { fromTime: query.time, toTime: query.time }): Journey[] {
-    const { mobility } = query;
-    const network = this.getNetwork(query, Math.floor(window.fromTime / SECONDS_PER_DAY) * SECONDS_PER_DAY);
-    const walks = [query.accessWalks, query.egressWalks];
-    const [origins, destinations] = query.direction === 'forward' ? walks : walks.toReversed();
-    const windowTimes = [window.fromTime, window.toTime].map((time) => toNetworkTime(network, time));
-    const raptorQuery: RaptorQuery = {
-      network,
-      transfers: this.getTransfers(query),
-      origins: this.listEndpoints(origins, mobility),
-      destinations: this.listEndpoints(destinations, mobility),
-      firstStartTime: Math.min(...windowTimes),
-      lastStartTime: Math.max(...windowTimes),
-      maxDurationSeconds: this.rules.maxDurationSeconds,
+  createWindowSearch(query: TransitQuery): (window: TimeWindow) => Journey[] {
+    const spacesByDay = new Map<number, SearchSpace & { lowerBounds: LowerBounds }>();
+    const createBoundedSpace = (dayStart: number) => {
+      const space = this.getSearchSpace(query, dayStart);
+      return {
+        ...space,
+        lowerBounds: computeLowerBounds(space.network, space.transfers, space.destinations, this.rules.maxChanges + 1),
+      };
     };
 
-    const requestedTime = toNetworkTime(network, query.time);
-    return findRunSequences(raptorQuery, this.labels).map((sequence) => {
-      // Choosing a nearer stop must not make a journey that meets the requested time miss it.
-      const minStartTime = sequence.startTime >= requestedTime ? requestedTime : -Infinity;
-      return buildJourney(
-        this.timetable,
-        network,
-        chooseStops(raptorQuery, sequence, mobility, minStartTime),
-        mobility,
-      );
-    });
+    return (window) =>
+      splitAtUtcMidnight(window).flatMap(({ fromTime, toTime }) => {
+        const dayStart = getUtcDayStart(fromTime);
+        const space = getOrInsert(spacesByDay, dayStart, () => createBoundedSpace(dayStart));
+        const [firstStartTime, lastStartTime] = [fromTime, toTime]
+          .map((time) => toNetworkTime(space.network, time))
+          .sort((a, b) => a - b);
+        return listEndpointVariants(space)
+          .flatMap((endpoints) =>
+            findRunSequences({ ...space, ...endpoints, firstStartTime, lastStartTime }, this.labels),
+          )
+          .map((sequence) => this.completeJourney(query, space, sequence));
+      });
+  }
+
+  private completeJourney({ time, mobility }: TransitQuery, space: SearchSpace, sequence: RunSequence): Journey {
+    const requestedTime = toNetworkTime(space.network, time);
+    // Choosing a nearer stop must not make a journey that meets the requested time miss it.
+    const minStartTime = sequence.startTime >= requestedTime ? requestedTime : -Infinity;
+    return buildJourney(this.timetable, space.network, chooseStops(space, sequence, mobility, minStartTime), mobility);
+  }
+
+  private getSearchSpace(query: TransitQuery, dayStart: number): SearchSpace {
+    const endpoints = [query.accessWalks, query.egressWalks].map((walks) => this.listEndpoints(walks, query.mobility));
+    const [origins, destinations] = query.direction === 'forward' ? endpoints : endpoints.reverse();
+    const { maxDurationSeconds } = this.rules;
+    return {
+      network: this.getNetwork(query, dayStart),
+      transfers: this.getTransfers(query),
+      origins,
+      destinations,
+      maxDurationSeconds,
+    };
   }
 
   private listEndpoints(walks: StopWalk[], mobility: Mobility): Endpoint[] {
@@ -102,10 +134,9 @@ export class TransitRouter {
     const key = `${direction} ${mobility.walkingSpeedMps} ${mobility.isStepFree}`;
     const { timetable, stopNodes, rules } = this;
     const footpaths = mobility.isStepFree ? this.footpaths.stepFree : this.footpaths.walk;
-    const transfers =
-      this.transfersByKey.get(key) ?? buildTransfers({ timetable, stopNodes, footpaths, rules, mobility, direction });
-    this.transfersByKey.set(key, transfers);
-    return transfers;
+    return getOrInsert(this.transfersByKey, key, () =>
+      buildTransfers({ timetable, stopNodes, footpaths, rules, mobility, direction }),
+    );
   }
 
   /** Returns the network for searches that start during the UTC day that begins at `origin`. */
@@ -123,4 +154,27 @@ export class TransitRouter {
     this.networks.set(key, { network, liveUpdates });
     return network;
   }
+}
+
+/** The search minimises time, so a slower bus that passes the door is only found once the distant stops are left out. */
+function listEndpointVariants({ origins, destinations }: SearchSpace): Pick<SearchSpace, 'origins' | 'destinations'>[] {
+  const near = { origins: selectNearEndpoints(origins), destinations: selectNearEndpoints(destinations) };
+  const hasDistantStops = near.origins.length < origins.length || near.destinations.length < destinations.length;
+  return hasDistantStops ? [{ origins, destinations }, near] : [near];
+}
+
+function selectNearEndpoints(endpoints: Endpoint[]): Endpoint[] {
+  const shortestM = Math.min(...endpoints.map((endpoint) => endpoint.distanceM));
+  return endpoints.filter((endpoint) => endpoint.distanceM <= shortestM + NEAR_STOP_MARGIN_M);
+}
+
+/** Networks are built for UTC days, which all have the same length. */
+function getUtcDayStart(epochSeconds: number): number {
+  return Math.floor(epochSeconds / SECONDS_PER_DAY) * SECONDS_PER_DAY;
+}
+
+function splitAtUtcMidnight({ fromTime, toTime }: TimeWindow): TimeWindow[] {
+  const midnight = getUtcDayStart(fromTime) + SECONDS_PER_DAY;
+  if (toTime < midnight) return [{ fromTime, toTime }];
+  return [{ fromTime, toTime: midnight - 1 }, ...splitAtUtcMidnight({ fromTime: midnight, toTime })];
 }
