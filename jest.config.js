@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  '@maplibre/maplibre-react-native',
   '@shopify/flash-list',
   'nativewind',
 ];

@@ -1,6 +1,7 @@
 // Draws the images of assets/pins/. Run `npx tsx dev/draw-pins.ts` after changing a shape or a pin's colour token.
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/environment';
 import type { PinKind } from '../src/shared/map/map-types';
 import { PIN_COLOR_TOKENS, PIN_IMAGE_SCALE } from '../src/shared/map/pin-appearance';
 import { PALETTE, type Colors } from '../src/shared/theme/palette';
@@ -70,7 +71,7 @@ function listImages(): [name: string, svg: string][] {
 }
 
 async function writeImages() {
-  const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ deviceScaleFactor: PIN_IMAGE_SCALE });
   for (const [name, svg] of listImages()) {
     await page.setContent(svg);

@@ -51,7 +51,7 @@ export function createGroundLayers(colors: StyleColors): LayerSpecification[] {
       ...selectSourceLayer('building'),
       paint: {
         'fill-color': colors.building,
-        'fill-opacity': interpolateByZoom({ 13: 0, 14.5: 1 }),
+        'fill-opacity': interpolateByZoom({ 13: 0, 14: 0.6, 15.5: 1 }),
         'fill-outline-color': interpolateByZoom({ 15: colors.building, 16.5: colors.buildingOutline }),
       },
     },
