@@ -1,4 +1,5 @@
-export const BookingDetailScreen = () => null;
-export const CommunityTransportScreen = () => null;
-export const NewBookingScreen = () => null;
-export const RegisterScreen = () => null;
+export { BookingDetailScreen } from './BookingDetailScreen';
+export { CommunityTransportScreen } from './CommunityTransportScreen';
+export { NewBookingScreen } from './NewBookingScreen';
+export { NextBookingCard } from './NextBookingCard';
+export { RegisterScreen } from './RegisterScreen';

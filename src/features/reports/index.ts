@@ -1,3 +1,5 @@
-export const MyReportsScreen = () => null;
-export const ReportDamageScreen = () => null;
-export const ReportDetailScreen = () => null;
+export { ReportDamageScreen } from './form/ReportDamageScreen';
+export { MyReportsScreen } from './list/MyReportsScreen';
+export { ReportDetailScreen } from './list/ReportDetailScreen';
+export { useReportSummary } from './list/useReportItems';
+export { ReportQueueProvider } from './queue/ReportQueueProvider';

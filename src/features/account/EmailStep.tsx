@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { useAppNavigation } from '@/navigation/routes';
+import { getErrorMessage } from '@/shared/api/api-error';
+import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
+import { Banner, Button, FormTextField, Screen, ScreenHeader, Text } from '@/shared/ui';
+
+import { requestSignInCode } from './api';
+import { INVALID_EMAIL_MESSAGE, SIGN_IN_MESSAGES } from './sign-in-messages';
+
+const formSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .max(DOMAIN_RULES.signIn.maxEmailLength, INVALID_EMAIL_MESSAGE)
+    .pipe(z.email(INVALID_EMAIL_MESSAGE)),
+});
+
+export function EmailStep({ initialEmail, onCodeSent }: { initialEmail: string; onCodeSent(email: string): void }) {
+  const navigation = useAppNavigation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const codeRequest = useMutation({ mutationFn: requestSignInCode, onSuccess: (_, email) => onCodeSent(email) });
+  const submitForm = handleSubmit(({ email }) => codeRequest.mutate(email));
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Sign in" subtitle="No password needed" />}
+      footer={
+        <>
+          {codeRequest.error && <Banner tone="error" message={getErrorMessage(codeRequest.error, SIGN_IN_MESSAGES)} />}
+          <Button
+            label={codeRequest.isError ? 'Try again' : 'E-mail me a code'}
+            isLoading={codeRequest.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <View className="gap-5 pt-1">
+        <Text variant="subtitle">Book community transport, and follow the damage you report.</Text>
+        <FormTextField
+          control={control}
+          name="email"
+          label="E-mail address"
+          hint="We'll send you a code. If you're new, this also creates your account."
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          inputMode="email"
+          returnKeyType="send"
+          onSubmitEditing={() => submitForm()}
+        />
+      </View>
+      <Button
+        variant="link"
+        label="How we use your details"
+        className="self-start"
+        onPress={() => navigation.navigate('Information', { topic: 'privacy' })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { SignInGate } from '@/features/account';
+import { useAppNavigation } from '@/navigation/routes';
+import { useIsOnline } from '@/shared/api/useIsOnline';
+import { useNow } from '@/shared/time/useNow';
+import { Button, QueryView, RefreshButton, Screen, ScreenHeader, StateCard, useUpdatedStamp } from '@/shared/ui';
+import { StaleBanner } from '@/shared/ui/StaleBanner';
+
+import { useReportQueue } from '../queue/ReportQueueProvider';
+import { DeliveryBanner } from './DeliveryBanner';
+import { ReportCard } from './ReportCard';
+import { useReportItems } from './useReportItems';
+
+const TITLE = 'My reports';
+
+export function MyReportsScreen() {
+  return (
+    <SignInGate
+      screenTitle={TITLE}
+      icon="document-text-outline"
+      title="Sign in to see your reports"
+      message="Follow each one from sent to fixed."
+    >
+      <ReportList />
+    </SignInGate>
+  );
+}
+
+function ReportList() {
+  const navigation = useAppNavigation();
+  const { items, query } = useReportItems();
+  const { sendingReportId } = useReportQueue();
+  const isOnline = useIsOnline();
+  const nowMs = useNow();
+  const updatedStamp = useUpdatedStamp(query.updatedAtMs);
+  const pendingCount = items.filter(({ status }) => status === 'pending').length;
+  const reportAction = { label: 'Report damage', onPress: () => navigation.navigate('ReportDamage') };
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={TITLE}
+          subtitle={updatedStamp}
+          trailing={isOnline && <RefreshButton onRefresh={query.refetch} />}
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      {pendingCount > 0 ? (
+        <DeliveryBanner pendingCount={pendingCount} />
+      ) : (
+        query.data && <StaleBanner query={query} contentName="reports" />
+      )}
+      {items.map((item) => (
+        <ReportCard
+          key={item.id}
+          item={item}
+          isSending={item.id === sendingReportId}
+          nowMs={nowMs}
+          onPress={() => navigation.navigate('ReportDetail', { reportId: item.id })}
+        />
+      ))}
+      <QueryView
+        query={query}
+        failed={{ title: "Your reports didn't load" }}
+        offline={{ message: 'Reports you have sent will load when you have a signal.', action: reportAction }}
+      >
+        {() =>
+          items.length > 0 ? (
+            <Button variant="secondary" icon="add" {...reportAction} />
+          ) : (
+            <StateCard
+              icon="construct-outline"
+              title="No reports yet"
+              message="Seen a broken shelter, sign or light at a stop? Tell the council."
+              action={reportAction}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
