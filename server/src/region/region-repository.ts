@@ -6,6 +6,9 @@ import type { Database } from '../database/connection.js';
 import { publishNotification } from '../database/notifications.js';
 import { REGION_FORMAT_VERSION, type RegionData, type RegionVersion } from './region.js';
 
+/** Each chunk is a round trip to the thread pool, and zlib's default of 16 kB makes a load much slower. */
+const GUNZIP_CHUNK_BYTES = 1024 * 1024;
+
 /** Replaces the stored region and notifies every server, all or nothing. */
 export async function saveRegion(database: Database, data: RegionData, regionVersion: RegionVersion): Promise<void> {
   const parts = await Promise.all(
@@ -44,6 +47,8 @@ export async function loadRegionData(database: Database, version: string): Promi
 
   // Decoding part by part lets requests run in between.
   const data: Record<string, unknown> = {};
-  for (const { name, content } of parts) data[name] = deserialize(await promisify(gunzip)(content));
+  for (const { name, content } of parts) {
+    data[name] = deserialize(await promisify(gunzip)(content, { chunkSize: GUNZIP_CHUNK_BYTES }));
+  }
   return data as RegionData;
 }
