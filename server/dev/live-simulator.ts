@@ -27,7 +27,9 @@ export function startLiveSimulator({ apiUrl, apiKey, context }: LiveSimulatorOpt
   const push = () =>
     pushMessages().catch((error: unknown) => context.logger.warn({ err: error }, 'live simulator push failed'));
   let lastPush = push();
-  const timer = setInterval(() => (lastPush = push()), PUSH_INTERVAL_MS);
+  const timer = setInterval(() => {
+    lastPush = push();
+  }, PUSH_INTERVAL_MS);
   return {
     async stop() {
       clearInterval(timer);

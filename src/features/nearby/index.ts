@@ -1,1 +1,1 @@
-export const NearbyScreen = () => null;
+export { NearbyScreen } from './NearbyScreen';

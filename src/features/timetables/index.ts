@@ -1,3 +1,3 @@
-export const RouteTimetableScreen = () => null;
-export const StopTimetableScreen = () => null;
-export const TimetablesScreen = () => null;
+export { RouteTimetableScreen } from './route/RouteTimetableScreen';
+export { StopTimetableScreen } from './stop/StopTimetableScreen';
+export { TimetablesScreen } from './TimetablesScreen';

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../region/get-or-insert.js';
 import type { ServiceDate } from '../../routing/transit/calendar.js';
 import { getArrivalTime, getDepartureTime, type Timetable, type Trip } from '../../routing/transit/timetable.js';
 import { getServiceDay, getTimetableDayNumber, parseDayNumber, type ServiceDay } from '../departures/service-days.js';
@@ -42,17 +43,11 @@ const getTripIndexes = memoizeByObject((timetable: Timetable) => {
   const byTripId = new Map<string, number[]>();
   const byRouteId = new Map<string, number[]>();
   timetable.trips.forEach((trip, tripIndex) => {
-    appendValue(byTripId, trip.gtfsId, tripIndex);
-    appendValue(byRouteId, getRouteId(timetable, trip), tripIndex);
+    getOrInsert(byTripId, trip.gtfsId, () => []).push(tripIndex);
+    getOrInsert(byRouteId, getRouteId(timetable, trip), () => []).push(tripIndex);
   });
   return { byTripId, byRouteId };
 });
-
-function appendValue(map: Map<string, number[]>, key: string, value: number): void {
-  const values = map.get(key);
-  if (values) values.push(value);
-  else map.set(key, [value]);
-}
 
 function getRouteId(timetable: Timetable, trip: Trip): string {
   return timetable.routes[timetable.patterns[trip.patternIndex].routeIndex].gtfsId;

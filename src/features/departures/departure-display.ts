@@ -1,0 +1,72 @@
+import { DEPARTURE_RULES } from './departure-rules';
+import { joinSpokenParts } from '@/shared/text/join-parts';
+import { formatLongDate, formatRelativeDate, formatSpokenDuration, formatTime } from '@/shared/time/format-time';
+import { addDays, getLondonDate, HOUR_MS, MINUTE_MS } from '@/shared/time/london-time';
+
+import type { Departure } from './types';
+
+export const GRACE_MS = DEPARTURE_RULES.graceSeconds * 1000;
+
+export interface DepartureDisplay {
+  status: 'live' | 'scheduled' | 'cancelled';
+  /** "Due", "6 min" or "08:55". */
+  timeText: string;
+  /** Present when the departure is not today. */
+  dayText?: string;
+  /** Present when a live time shows a different minute from the timetable. */
+  change?: { scheduledTime: string; expectedTime: string };
+  spokenLabel: string;
+}
+
+export function getDepartureMs({ isLive, expected, scheduled }: Departure): number {
+  return Date.parse(isLive && expected ? expected : scheduled);
+}
+
+export function hasDeparted(departure: Departure, nowMs: number): boolean {
+  return getDepartureMs(departure) < nowMs - GRACE_MS;
+}
+
+/** "Bus 73" or "Train". */
+export function formatVehicleName({ mode, routeNumber }: Pick<Departure, 'mode' | 'routeNumber'>): string {
+  return `${mode === 'train' ? 'Train' : 'Bus'} ${routeNumber}`.trim();
+}
+
+export function describeDeparture(departure: Departure, nowMs: number): DepartureDisplay {
+  const departureMs = getDepartureMs(departure);
+  const status = departure.isCancelled ? 'cancelled' : departure.isLive ? 'live' : 'scheduled';
+  const [scheduledTime, expectedTime] = [formatTime(departure.scheduled), formatTime(departureMs)];
+  const change = scheduledTime === expectedTime ? undefined : { scheduledTime, expectedTime };
+  const { spokenTime, ...time } = describeTime(departureMs, status, nowMs);
+
+  const spokenLabel = joinSpokenParts(
+    `${formatVehicleName(departure)} to ${departure.destination}`,
+    spokenTime,
+    status,
+    change && `timetabled for ${scheduledTime}`,
+    formatPlatform(departure),
+  );
+  return { status, ...time, change, spokenLabel };
+}
+
+export function formatPlatform({ mode, platform }: Departure): string | undefined {
+  return mode === 'train' && platform ? `Platform ${platform}` : undefined;
+}
+
+function describeTime(departureMs: number, status: DepartureDisplay['status'], nowMs: number) {
+  const clockTime = formatTime(departureMs);
+  const waitMs = departureMs - nowMs;
+  if (status !== 'cancelled' && waitMs <= MINUTE_MS) return { timeText: 'Due', spokenTime: 'due' };
+
+  if (status !== 'cancelled' && waitMs < HOUR_MS) {
+    const waitMinutes = Math.floor(waitMs / MINUTE_MS);
+    const spokenWait = `in ${formatSpokenDuration(waitMinutes)}`;
+    return status === 'live'
+      ? { timeText: `${waitMinutes} min`, spokenTime: spokenWait }
+      : { timeText: clockTime, spokenTime: `at ${clockTime}, ${spokenWait}` };
+  }
+
+  const [date, today] = [getLondonDate(departureMs), getLondonDate(nowMs)];
+  if (date <= today) return { timeText: clockTime, spokenTime: `at ${clockTime}` };
+  const spokenDate = date === addDays(today, 1) ? 'tomorrow' : formatLongDate(date);
+  return { timeText: clockTime, dayText: formatRelativeDate(date, nowMs), spokenTime: `${spokenDate} at ${clockTime}` };
+}

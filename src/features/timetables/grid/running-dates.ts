@@ -1,0 +1,52 @@
+import { getElement } from '@/shared/collections/get-element';
+import { formatDayAndMonth, formatWeekday } from '@/shared/time/format-time';
+import { getWeekdayIndex, type LocalDate } from '@/shared/time/london-time';
+
+function joinWithAnd(items: string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
+function getEnds(dates: LocalDate[]): [LocalDate, LocalDate] {
+  return [getElement(dates, 0), getElement(dates, dates.length - 1)];
+}
+
+/** Formats `dates`, joining three or more that are adjacent in `allDates` into a range. */
+export function formatDateRanges(dates: LocalDate[], allDates: LocalDate[]): string {
+  const ranges: LocalDate[][] = [];
+  for (const date of dates) {
+    const range = ranges.at(-1);
+    if (range && range.at(-1) === allDates[allDates.indexOf(date) - 1]) range.push(date);
+    else ranges.push([date]);
+  }
+  return joinWithAnd(
+    ranges.flatMap((range) =>
+      range.length > 2 ? getEnds(range).map(formatDayAndMonth).join(' to ') : range.map(formatDayAndMonth),
+    ),
+  );
+}
+
+/** Says on which of `allDates` something runs, such as "Fridays only". Undefined if it runs on all of them. */
+export function describeRunningDates(runningDates: LocalDate[], allDates: LocalDate[]): string | undefined {
+  if (runningDates.length === allDates.length) return undefined;
+  if (runningDates.length <= 2) return `${formatDateRanges(runningDates, allDates)} only`;
+
+  const [firstDate, lastDate] = getEnds(runningDates);
+  const isInPeriod = (date: LocalDate) => date >= firstDate && date <= lastDate;
+  const weekdays = new Set(
+    [...runningDates].sort((a, b) => getWeekdayIndex(a) - getWeekdayIndex(b)).map(formatWeekday),
+  );
+  const isRunningWeekday = (date: LocalDate) => weekdays.has(formatWeekday(date));
+  const hasWeekdayPattern = !allDates.filter(isInPeriod).every(isRunningWeekday);
+  const candidateDates = hasWeekdayPattern ? allDates.filter(isRunningWeekday) : allDates;
+  const missingDates = candidateDates.filter((date) => isInPeriod(date) && !runningDates.includes(date));
+
+  const description = [
+    hasWeekdayPattern && `${joinWithAnd([...weekdays].map((weekday) => `${weekday}s`))} only`,
+    candidateDates.some((date) => date < firstDate) && `from ${formatDayAndMonth(firstDate)}`,
+    candidateDates.some((date) => date > lastDate) && `until ${formatDayAndMonth(lastDate)}`,
+    missingDates.length > 0 && `not ${formatDateRanges(missingDates, candidateDates)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return description.charAt(0).toUpperCase() + description.slice(1);
+}

@@ -1,0 +1,128 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { GRACE_MS, type Departure, type Timetables } from '@/features/departures';
+import { Notices } from '@/features/feed';
+import type { Stop } from '@/features/stops';
+import { formatLongDate, formatShortDate } from '@/shared/time/format-time';
+import { getLondonDate, getLondonEpochMs, type LocalDate } from '@/shared/time/london-time';
+import { useNow } from '@/shared/time/useNow';
+import { Button, Chip, StateCard, Text } from '@/shared/ui';
+
+import { DateStepper } from './DateStepper';
+import { HourCard } from './HourCard';
+import { filterRoutes, findNextRunningDate, groupByHour, listDayDepartures, listRouteFilters } from './stop-timetable';
+
+interface StopTimetableProps {
+  timetables: Timetables;
+  stop: Stop;
+  onDeparturePress(departure: Departure): void;
+}
+
+export function StopTimetable({ timetables, stop, onDeparturePress }: StopTimetableProps) {
+  const nowMs = useNow();
+  const today = getLondonDate(nowMs);
+  const [date, setDate] = useState(today);
+  const [filterLabel, setFilterLabel] = useState<string>();
+  const [hasEarlierHours, setHasEarlierHours] = useState(false);
+
+  const filters = useMemo(() => listRouteFilters(timetables, stop), [timetables, stop]);
+  const filter = filters.find(({ label }) => label === filterLabel);
+  const filteredTimetables = useMemo(() => filterRoutes(timetables, filter), [timetables, filter]);
+  const departures = useMemo(() => listDayDepartures(filteredTimetables, stop, date), [filteredTimetables, stop, date]);
+  const groups = useMemo(() => groupByHour(departures), [departures]);
+
+  const nextDeparture =
+    date === today ? departures.find(({ scheduled }) => Date.parse(scheduled) >= nowMs - GRACE_MS) : undefined;
+  const nextGroupIndex = groups.findIndex((group) => nextDeparture && group.departures.includes(nextDeparture));
+  const firstGroupIndex = hasEarlierHours ? 0 : Math.max(nextGroupIndex, 0);
+
+  const header = (
+    <View className="gap-2 pt-1">
+      <View className="px-5">
+        <DateStepper date={date} nowMs={nowMs} onChange={setDate} />
+      </View>
+      {filters.length > 1 && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <View role="radiogroup" aria-label="Route" className="flex-row gap-2 px-5">
+            <Chip role="radio" label="All routes" isSelected={!filter} onPress={() => setFilterLabel(undefined)} />
+            {filters.map(({ label }) => (
+              <Chip
+                key={label}
+                role="radio"
+                label={label}
+                isSelected={label === filter?.label}
+                onPress={() => setFilterLabel(label)}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      )}
+      <View className="gap-2 px-5">
+        <Notices
+          routeNumbers={(filter ? [filter] : filters).map(({ label }) => label)}
+          stopIds={[stop.id]}
+          at={date === today ? undefined : new Date(getLondonEpochMs(date, '12:00'))}
+        />
+        {firstGroupIndex > 0 && (
+          <Button variant="quiet" icon="arrow-up" label="Earlier today" onPress={() => setHasEarlierHours(true)} />
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={groups.slice(firstGroupIndex)}
+      renderItem={({ item }) => (
+        <HourCard group={item} nextDeparture={nextDeparture} onDeparturePress={onDeparturePress} />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        groups.length === 0 ? (
+          <NoDepartures nextDate={findNextRunningDate(filteredTimetables, stop, date)} onDateChange={setDate} />
+        ) : null
+      }
+      ListFooterComponent={
+        groups.length > 0 ? (
+          <Text variant="supporting" className="px-5 pb-6 pt-2">
+            These are scheduled times. Tap one to see its stops and any live times.
+          </Text>
+        ) : null
+      }
+    />
+  );
+}
+
+function NoDepartures({
+  nextDate,
+  onDateChange,
+}: {
+  nextDate: LocalDate | undefined;
+  onDateChange(date: LocalDate): void;
+}) {
+  return (
+    <View className="px-5 pt-2">
+      <StateCard
+        icon="calendar-outline"
+        title="No departures this day"
+        message={
+          nextDate
+            ? `The next are on ${formatLongDate(nextDate)}.`
+            : 'Nothing later is timetabled to leave from here. Try a stop close by.'
+        }
+        action={
+          nextDate
+            ? {
+                label: `Show ${formatShortDate(nextDate)}`,
+                variant: 'secondary',
+                onPress: () => onDateChange(nextDate),
+              }
+            : undefined
+        }
+      />
+    </View>
+  );
+}
