@@ -46,7 +46,7 @@ export type FullScreenParams = {
   LocationSearch: { requestId: string; title: string; hasCurrentLocation: boolean };
   PointPicker: { requestId: string; title: string; initialCenter?: Coordinate };
   StopPicker: { requestId: string; stopId?: string };
-  ResultsMap: { request: JourneyRequest; optionId?: string };
+  ResultsMap: { request: JourneyRequest };
   RouteDetail: JourneyParams;
   Tracking: JourneyParams;
   CarClub: undefined;

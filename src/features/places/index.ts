@@ -1,3 +1,8 @@
-export const LocationSearchScreen = () => null;
-export const PointPickerScreen = () => null;
-export const SavedPlacesScreen = () => null;
+export { LocationFailureBanner } from './LocationFailureBanner';
+export { LocationSearchScreen } from './LocationSearchScreen';
+export { CURRENT_LOCATION_LABEL, createCurrentLocationChoice, toJourneyPoint, type PlaceChoice } from './place-choice';
+export { PlaceShortcuts } from './PlaceShortcuts';
+export { PointPickerScreen } from './PointPickerScreen';
+export { SavedPlacesScreen } from './SavedPlacesScreen';
+export { usePlacePicker } from './usePlacePicker';
+export { useSavedPlaces } from './useSavedPlaces';

@@ -14,12 +14,15 @@ interface CardProps {
   className?: string;
   /** Makes the card one element for screen readers. */
   accessibilityLabel?: string;
+  /** Outlines a pressable card that is the current choice. */
+  isSelected?: boolean;
   onPress?(): void;
 }
 
-export function Card({ children, padding = 'regular', className, accessibilityLabel, onPress }: CardProps) {
+export function Card({ children, padding = 'regular', className, accessibilityLabel, isSelected, onPress }: CardProps) {
   const cardClassName = joinClassNames(
-    'rounded-card border border-outline-variant bg-surface',
+    'rounded-card border bg-surface',
+    isSelected ? 'border-foreground' : 'border-outline-variant',
     PADDING_CLASS_NAMES[padding],
     className,
   );
@@ -29,6 +32,7 @@ export function Card({ children, padding = 'regular', className, accessibilityLa
       <Pressable
         role="button"
         aria-label={accessibilityLabel}
+        accessibilityState={{ selected: isSelected }}
         onPress={() => onPress()}
         className={`${cardClassName} active:opacity-70`}
         style={style}

@@ -33,3 +33,5 @@ export * from './toast';
 export * from './useAnnouncement';
 export * from './useDiscardConfirmation';
 export * from './useRefreshControl';
+export * from './StaleBanner';
+export * from './Wordmark';

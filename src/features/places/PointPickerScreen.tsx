@@ -1,0 +1,94 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ScreenProps } from '@/navigation/routes';
+import type { Coordinate } from '@/shared/geo/coordinate';
+import { containsCoordinate } from '@/shared/geo/coverage';
+import { LOCATION_FAILURE_MESSAGES } from '@/shared/location/locate-user';
+import { useUserLocation } from '@/shared/location/useUserLocation';
+import { MapButton } from '@/shared/map/MapButton';
+import { MapCenterPin } from '@/shared/map/MapCenterPin';
+import { MapView, type MapViewHandle } from '@/shared/map/MapView';
+import { useRegion } from '@/shared/platform/PlatformProvider';
+import { RADII, SHADOWS } from '@/shared/theme/metrics';
+import { Button, FloatingHeader, showToast, Text, useAnnouncement } from '@/shared/ui';
+
+import { fetchNearestPlace } from './api';
+import { usePlaceResponse } from './usePlacePicker';
+
+const INITIAL_ZOOM = 15;
+const UNNAMED_POINT_LABEL = 'Point on the map';
+
+export function PointPickerScreen({ route }: ScreenProps<'PointPicker'>) {
+  const { requestId, title, initialCenter } = route.params;
+  const region = useRegion();
+  const insets = useSafeAreaInsets();
+  const sendResponse = usePlaceResponse(requestId);
+  const { position, isLocating, requestLocation } = useUserLocation();
+  const mapRef = useRef<MapViewHandle>(null);
+  const [initialCamera] = useState({ center: initialCenter ?? position ?? region.center, zoom: INITIAL_ZOOM });
+  const [{ lat, lon }, setCenter] = useState<Coordinate>(initialCamera.center);
+
+  const isInside = containsCoordinate(region.coverage, { lat, lon });
+  const { data: nearestPlace, isLoading } = useQuery({
+    queryKey: ['nearest-place', lat, lon],
+    queryFn: ({ signal }) => fetchNearestPlace({ lat, lon }, signal),
+    enabled: isInside,
+  });
+  // The point stays usable without a name, so that picking works offline.
+  const label = nearestPlace?.label ?? UNNAMED_POINT_LABEL;
+  const heading = isInside ? label : 'Outside the covered area';
+  useAnnouncement(isLoading ? undefined : heading);
+
+  async function centerOnUser() {
+    const result = await requestLocation();
+    if (result.status === 'inside') mapRef.current?.moveCamera({ center: result.position });
+    else showToast(LOCATION_FAILURE_MESSAGES[result.status]);
+  }
+
+  return (
+    <View className="flex-1 bg-surface">
+      <MapView
+        ref={mapRef}
+        accessibilityLabel="Map with a pin at its centre"
+        camera={initialCamera}
+        padding={{ bottom: RADII.sheet }}
+        userPosition={position}
+        controls={
+          <MapButton icon="locate-outline" label="Show my location" isBusy={isLocating} onPress={centerOnUser} />
+        }
+        onCenterChange={setCenter}
+        onPress={(center) => mapRef.current?.moveCamera({ center })}
+      >
+        <MapCenterPin />
+      </MapView>
+      <FloatingHeader />
+      <View
+        className="rounded-t-sheet bg-surface px-5 pt-5"
+        style={{ marginTop: -RADII.sheet, paddingBottom: insets.bottom + 12, boxShadow: SHADOWS.sheet }}
+      >
+        <Text variant="label">{title}</Text>
+        {/* Single lines keep the panel's height, and so the map's centre, from changing with the name. */}
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          color={isLoading ? 'foreground-secondary' : 'foreground'}
+        >
+          {isLoading ? 'Finding this place' : heading}
+        </Text>
+        <Text variant="supporting" numberOfLines={1}>
+          {isInside ? 'Drag or tap the map to move the pin' : `Move the pin inside ${region.name}`}
+        </Text>
+        <Button
+          label="Use this point"
+          className="mt-4"
+          isDisabled={!isInside}
+          onPress={() => sendResponse({ label, description: nearestPlace ? UNNAMED_POINT_LABEL : undefined, lat, lon })}
+        />
+      </View>
+    </View>
+  );
+}

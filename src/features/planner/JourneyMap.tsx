@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+
+import { useUserLocation } from '@/shared/location/useUserLocation';
+import { MapView, type MapViewProps } from '@/shared/map/MapView';
+import { useTheme } from '@/shared/theme/ThemeScope';
+
+import { buildJourneyOverlay } from './journey-overlay';
+import type { JourneyOption, JourneyRequest } from './types';
+
+interface JourneyMapProps extends Pick<MapViewProps, 'padding' | 'camera'> {
+  request: JourneyRequest;
+  option: JourneyOption | undefined;
+  /** Every option; those other than `option` are drawn dimmed and can be pressed. */
+  options?: JourneyOption[];
+  onOptionPress?(optionId: string): void;
+}
+
+/** Fits the whole journey unless `camera` is given. */
+export function JourneyMap({ request, option, options, padding, camera, onOptionPress }: JourneyMapProps) {
+  const { colors } = useTheme();
+  const { position } = useUserLocation();
+
+  const { lines, markers, coordinates } = useMemo(() => {
+    const overlay = option
+      ? buildJourneyOverlay(option, colors)
+      : { lines: [], markers: [], coordinates: [request.from, request.to] };
+    const alternativeLines = (options ?? [])
+      .filter(({ id }) => id !== option?.id)
+      .flatMap((alternative) =>
+        buildJourneyOverlay(alternative, colors).lines.map((line) => ({ ...line, id: alternative.id, isDimmed: true })),
+      );
+    return { ...overlay, lines: [...alternativeLines, ...overlay.lines] };
+  }, [request, option, options, colors]);
+
+  return (
+    <MapView
+      accessibilityLabel={`Map of the route from ${request.from.label} to ${request.to.label}`}
+      lines={lines}
+      markers={markers}
+      userPosition={position}
+      camera={camera ?? { fit: coordinates }}
+      padding={padding}
+      onLinePress={onOptionPress}
+    />
+  );
+}

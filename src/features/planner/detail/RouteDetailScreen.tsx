@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import { formatDistance } from '@/shared/geo/format-distance';
+import { joinParts } from '@/shared/text/join-parts';
+import { formatDuration } from '@/shared/time/format-time';
+import { useNow } from '@/shared/time/useNow';
+import { Button, DurationMeasure, MapPanelLayout, Text } from '@/shared/ui';
+
+import { formatProfileNames, getCycleDistanceM } from '../cycle/cycle-profiles';
+import { JourneyMap } from '../JourneyMap';
+import { isRide } from '../legs';
+import { formatOptionDay, formatOptionSummary, formatTimeRange } from '../option-text';
+import type { JourneyOption, Step } from '../types';
+import { useJourneyOptions } from '../useJourneyOptions';
+import { RideDetails, StreetLegDetails } from './LegDetails';
+import { buildTimeline, type TimelineEntry } from './timeline';
+import { TimelineRow } from './TimelineRow';
+
+const STEP_ZOOM = 17;
+
+function formatCycleSummary(option: JourneyOption): string {
+  return joinParts(
+    formatProfileNames(option),
+    formatDistance(getCycleDistanceM(option)),
+    option.climbM !== undefined && `${option.climbM}\u00A0m climb`,
+  );
+}
+
+export function RouteDetailScreen({ route }: ScreenProps<'RouteDetail'>) {
+  const { request, option: chosenOption } = route.params;
+  const navigation = useAppNavigation();
+  const nowMs = useNow();
+  const [shownStep, setShownStep] = useState<Step>();
+  // Live times follow the results for as long as they still include this journey.
+  const option = useJourneyOptions(request).data?.find(({ id }) => id === chosenOption.id) ?? chosenOption;
+
+  function renderDetails({ leg, waitMinutes }: TimelineEntry) {
+    if (waitMinutes !== undefined)
+      return <Text variant="supporting">{joinParts('Change here', `${formatDuration(waitMinutes)} wait`)}</Text>;
+    if (!leg) return null;
+    if (isRide(leg)) return <RideDetails leg={leg} />;
+    return <StreetLegDetails leg={leg} isInitiallyExpanded={option.legs.length === 1} onStepPress={setShownStep} />;
+  }
+
+  return (
+    <MapPanelLayout
+      renderMap={(padding) => (
+        <JourneyMap
+          request={request}
+          option={option}
+          padding={padding}
+          camera={shownStep && { center: shownStep, zoom: STEP_ZOOM }}
+        />
+      )}
+      headerTrailing={shownStep && <Button isFloating label="Whole route" onPress={() => setShownStep(undefined)} />}
+      footer={
+        <Button icon="navigate" label="Start" onPress={() => navigation.navigate('Tracking', { option, request })} />
+      }
+    >
+      <View className="pb-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="title" role="heading">
+            {formatTimeRange(option)}
+          </Text>
+          <DurationMeasure minutes={option.durationMin} />
+        </View>
+        <Text variant="supporting">
+          {request.mode === 'cycle'
+            ? formatCycleSummary(option)
+            : joinParts(formatOptionDay(option, nowMs), formatOptionSummary(option))}
+        </Text>
+      </View>
+      <View>
+        {buildTimeline(option.legs).map((entry, index) => (
+          <TimelineRow key={index} entry={entry}>
+            {renderDetails(entry)}
+          </TimelineRow>
+        ))}
+      </View>
+    </MapPanelLayout>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Schema } from '@/shared/api/types';
+import { joinSpokenParts } from '@/shared/text/join-parts';
+import type { RouteAppearance } from '@/shared/theme/route-color';
+import { getEpochMs, MINUTE_MS, type Instant } from '@/shared/time/london-time';
+import type { IconName } from '@/shared/ui';
+
+import type { Leg } from './types';
+
+const MANEUVER_ICONS: Record<Schema<'Maneuver'>, IconName> = {
+  depart: 'navigate-outline',
+  straight: 'arrow-up',
+  slightLeft: 'arrow-undo-outline',
+  left: 'arrow-undo',
+  sharpLeft: 'arrow-undo',
+  slightRight: 'arrow-redo-outline',
+  right: 'arrow-redo',
+  sharpRight: 'arrow-redo',
+  uTurn: 'return-down-back',
+  roundabout: 'refresh',
+  dismount: 'walk',
+  remount: 'bicycle',
+  arrive: 'flag',
+  board: 'enter-outline',
+  stayAboard: 'repeat',
+  alight: 'exit-outline',
+};
+
+export function getManeuverIcon(maneuver: Schema<'Maneuver'>): IconName {
+  return MANEUVER_ICONS[maneuver];
+}
+
+export function isRide(leg: Leg): boolean {
+  return leg.mode === 'bus' || leg.mode === 'train';
+}
+
+/** The props of the leg's RouteBadge. */
+export function getLegRoute(leg: Leg): RouteAppearance & { mode: 'bus' | 'train' } {
+  return { number: leg.routeNumber, color: leg.routeColor, mode: leg.mode === 'train' ? 'train' : 'bus' };
+}
+
+export function formatVehicleName(leg: Leg): string {
+  return leg.mode === 'train' ? 'Train' : 'Bus';
+}
+
+/** "Bus 73", or "Train" for a route with no number. */
+export function formatRideName(leg: Leg): string {
+  return leg.routeNumber ? `${formatVehicleName(leg)} ${leg.routeNumber}` : formatVehicleName(leg);
+}
+
+/** "Market Square, Stand C". */
+export function formatLegOrigin(leg: Leg): string {
+  return joinSpokenParts(leg.fromName, leg.fromStopLabel);
+}
+
+export function formatLegDestination(leg: Leg): string {
+  return joinSpokenParts(leg.toName, leg.toStopLabel);
+}
+
+/** The difference between two times as they are displayed, each rounded down to the minute. */
+export function countMinutesBetween(start: Instant, end: Instant): number {
+  return Math.floor(getEpochMs(end) / MINUTE_MS) - Math.floor(getEpochMs(start) / MINUTE_MS);
+}
+
+export function getLegMinutes(leg: Leg): number {
+  return Math.max(1, Math.round((getEpochMs(leg.end) - getEpochMs(leg.start)) / MINUTE_MS));
+}
+
+/** Negative when the vehicle is early. */
+export function getDelayMinutes(leg: Leg): number {
+  return countMinutesBetween(leg.scheduledStart ?? leg.start, leg.start);
+}
+
+export function formatPunctuality(leg: Leg): string {
+  const delayMinutes = getDelayMinutes(leg);
+  if (delayMinutes === 0) return 'On time';
+  return `${Math.abs(delayMinutes)} min ${delayMinutes > 0 ? 'late' : 'early'}`;
+}

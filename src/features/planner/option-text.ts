@@ -1,0 +1,113 @@
+import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
+import { formatCount } from '@/shared/text/format-count';
+import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
+import {
+  formatArrivalTime,
+  formatInlineDate,
+  formatRelativeDate,
+  formatSpokenDuration,
+  formatTime,
+} from '@/shared/time/format-time';
+import { getEpochMs, getLondonDate, MINUTE_MS } from '@/shared/time/london-time';
+
+import { formatRideName, formatVehicleName, getLegMinutes, isRide } from './legs';
+import type { JourneyOption, JourneyRequest, Leg } from './types';
+
+const MAX_COUNTDOWN_MINUTES = 59;
+
+export const UNCONFIRMED_ACCESS_TEXT = 'Step-free access is unconfirmed';
+
+export function formatTimeRange(option: JourneyOption): string {
+  return `${formatTime(option.departAt)} – ${formatArrivalTime(option.arriveAt)}`;
+}
+
+function formatChanges({ changes }: JourneyOption): string {
+  return changes === 0 ? 'Direct' : formatCount(changes, 'change');
+}
+
+/** "Direct · 380 m walk". */
+export function formatOptionSummary(option: JourneyOption): string {
+  if (!option.legs.some(isRide)) return formatDistance(option.walkM);
+  return joinParts(formatChanges(option), option.walkM > 0 ? `${formatDistance(option.walkM)} walk` : 'no walking');
+}
+
+/** The option's day, unless it is today. */
+export function formatOptionDay(option: JourneyOption, nowMs: number): string | undefined {
+  const date = getLondonDate(option.departAt);
+  return date === getLondonDate(nowMs) ? undefined : formatRelativeDate(date, nowMs);
+}
+
+export function isAccessUnconfirmed(option: JourneyOption): boolean {
+  return option.legs.some((leg) => leg.isAccessibilityUnconfirmed);
+}
+
+export interface Boarding {
+  text: string;
+  spokenText: string;
+  isLive: boolean;
+}
+
+/** When and where the first vehicle leaves: a countdown if it is live and within the hour. */
+export function getBoarding(option: JourneyOption, nowMs: number): Boarding {
+  const ride = option.legs.find(isRide);
+  if (!ride) return { text: 'Walk the whole way', spokenText: 'Walk the whole way', isLive: false };
+
+  const isLive = ride.isLive === true;
+  const remainingMs = getEpochMs(ride.start) - nowMs;
+  const minutes = Math.floor(remainingMs / MINUTE_MS);
+  const source = isLive ? 'live' : 'scheduled';
+  if (!isLive || remainingMs < -MINUTE_MS || minutes > MAX_COUNTDOWN_MINUTES) {
+    const text = `${formatTime(ride.start)} from ${ride.fromName}`;
+    return { text, spokenText: joinSpokenParts(text, source), isLive };
+  }
+
+  const vehicle = formatVehicleName(ride);
+  const isDue = remainingMs <= MINUTE_MS;
+  return {
+    text: isDue ? `${vehicle} due` : `${vehicle} in ${minutes} min`,
+    spokenText: joinSpokenParts(
+      `${vehicle} ${isDue ? 'due' : `in ${formatSpokenDuration(minutes)}`} at ${ride.fromName}`,
+      source,
+    ),
+    isLive,
+  };
+}
+
+function formatSpokenLeg(leg: Leg): string {
+  return isRide(leg) ? formatRideName(leg) : `walk ${formatSpokenDuration(getLegMinutes(leg))}`;
+}
+
+export function formatSpokenOption(option: JourneyOption, tag: string | undefined, nowMs: number): string {
+  return joinSpokenParts(
+    `Leave ${formatTime(option.departAt)}`,
+    `arrive ${formatArrivalTime(option.arriveAt)}`,
+    formatOptionDay(option, nowMs),
+    formatSpokenDuration(option.durationMin),
+    tag,
+    option.legs.map(formatSpokenLeg).join(' then '),
+    getBoarding(option, nowMs).spokenText,
+    option.legs.some(isRide) && formatChanges(option),
+    `${formatSpokenDistance(option.walkM)} of walking`,
+    isAccessUnconfirmed(option) && UNCONFIRMED_ACCESS_TEXT,
+  );
+}
+
+/** Says so when no bus or train serves the requested day, and the options are on another. */
+export function formatOtherDayNotice(
+  options: JourneyOption[],
+  request: JourneyRequest,
+  nowMs: number,
+): string | undefined {
+  const isArriveBy = request.whenType === 'arrive';
+  const requestedDate = getLondonDate(request.when ?? nowMs);
+  const dates = options
+    .filter((option) => option.legs.some(isRide))
+    .map((option) => getLondonDate(isArriveBy ? option.arriveAt : option.departAt));
+  const nearestDate = isArriveBy ? dates.at(-1) : dates[0];
+  if (!nearestDate || dates.includes(requestedDate)) return undefined;
+
+  const [requestedDay, nearestDay] = [requestedDate, nearestDate].map((date) => formatInlineDate(date, nowMs));
+  return isArriveBy
+    ? `Nothing arrives in time ${requestedDay}. The nearest journey is ${nearestDay}.`
+    : `Nothing more runs ${requestedDay}. The next journey is ${nearestDay}.`;
+}

@@ -1,0 +1,84 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import { joinParts } from '@/shared/text/join-parts';
+import { Card, DurationMeasure, Icon, LiveLabel, RouteBadge, Text } from '@/shared/ui';
+
+import { getLegMinutes, getLegRoute, isRide } from '../legs';
+import {
+  formatOptionDay,
+  formatOptionSummary,
+  formatSpokenOption,
+  formatTimeRange,
+  getBoarding,
+  isAccessUnconfirmed,
+} from '../option-text';
+import type { JourneyOption, Leg } from '../types';
+import { UnconfirmedAccessLabel } from '../UnconfirmedAccessLabel';
+
+function LegStrip({ legs }: { legs: Leg[] }) {
+  return (
+    <View className="min-h-7 flex-row flex-wrap items-center gap-1">
+      {legs.map((leg, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Icon name="chevron-forward" size={12} color="foreground-secondary" />}
+          {isRide(leg) ? (
+            <RouteBadge {...getLegRoute(leg)} />
+          ) : (
+            <View className="flex-row items-center">
+              <Icon name="walk" size={17} color="foreground-secondary" />
+              <Text variant="supporting">{getLegMinutes(leg)}</Text>
+            </View>
+          )}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+interface TransitOptionCardProps {
+  option: JourneyOption;
+  tag: string | undefined;
+  nowMs: number;
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+export function TransitOptionCard({ option, tag, nowMs, isSelected, onPress }: TransitOptionCardProps) {
+  const boarding = getBoarding(option, nowMs);
+  const eyebrow = joinParts(formatOptionDay(option, nowMs), tag);
+  return (
+    <Card
+      className="gap-2"
+      accessibilityLabel={formatSpokenOption(option, tag, nowMs)}
+      isSelected={isSelected}
+      onPress={onPress}
+    >
+      <View>
+        {eyebrow ? (
+          <Text variant="label" color="accent">
+            {eyebrow}
+          </Text>
+        ) : null}
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="figure">{formatTimeRange(option)}</Text>
+          <DurationMeasure minutes={option.durationMin} />
+        </View>
+      </View>
+      <LegStrip legs={option.legs} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
+        {boarding.isLive ? (
+          <LiveLabel text={boarding.text} />
+        ) : (
+          <Text variant="supporting" color="foreground" className="shrink">
+            {boarding.text}
+          </Text>
+        )}
+        <Text variant="supporting" className="shrink">
+          {formatOptionSummary(option)}
+        </Text>
+      </View>
+      {isAccessUnconfirmed(option) && <UnconfirmedAccessLabel />}
+    </Card>
+  );
+}
