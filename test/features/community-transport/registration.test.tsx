@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  completeSignIn,
+  createSignInStubs,
+  enterText,
+  pressButton,
+  REGISTERED_PROFILE,
+  UNREGISTERED_PROFILE,
+} from '@test/support/accounts';
+import { getCurrentRoute } from '@test/support/render';
+import { renderScreen } from '@test/support/render-screen';
+import { replyWithProblem, stubApi } from '@test/support/stub-api';
+
+import { openAsRegistered } from './booking-fixtures';
+
+async function fillRegistration(phone = '07400 123456') {
+  await enterText('Full name', 'Megan Price');
+  await enterText('Phone number', phone);
+  await enterText('Home address', '14 Orchard Close');
+  await enterText('Workplace address', 'Civic Centre');
+}
+
+function openAsUnregistered(name: 'Register' | 'NewBooking', stubs = {}) {
+  return openAsRegistered(name, undefined, {
+    'GET /me': UNREGISTERED_PROFILE,
+    'POST /ct/register': REGISTERED_PROFILE,
+    ...stubs,
+  });
+}
+
+test('signed out, Register leads through Sign in to the form', async () => {
+  stubApi(createSignInStubs());
+  await renderScreen('CommunityTransport');
+
+  await pressButton('Register');
+  await completeSignIn();
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Register' });
+});
+
+test('a new booking without a registration goes to Register, and continues afterwards', async () => {
+  const { api } = await openAsUnregistered('NewBooking');
+  expect(getCurrentRoute()).toMatchObject({ name: 'Register' });
+  await fillRegistration();
+  api.stub({ 'GET /me': REGISTERED_PROFILE });
+
+  await pressButton('Register');
+
+  expect(screen.getByRole('button', { name: 'Request trip' })).toBeOnTheScreen();
+});
+
+test.each(['07400 1234', '+33 6 12 34 56 78'])('the phone number %s is refused beside its field', async (phone) => {
+  const { api } = await openAsUnregistered('Register');
+  await fillRegistration(phone);
+
+  await pressButton('Register');
+
+  expect(screen.getByText('Enter a valid UK phone number')).toBeOnTheScreen();
+  expect(api.getRequests('POST /ct/register')).toEqual([]);
+});
+
+test('a registered traveller edits the stored details, with the phone number in national format', async () => {
+  await openAsRegistered('Register');
+
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('07400 123456');
+});
+
+test('saving goes back without asking to discard', async () => {
+  const { platform } = await openAsRegistered('Register', undefined, { 'POST /ct/register': REGISTERED_PROFILE });
+  await enterText('Mobility needs', 'Wheelchair');
+
+  await pressButton('Save changes');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'More' });
+  expect(platform.requestConfirmation).not.toHaveBeenCalled();
+});
+
+test('input survives an expired session, and is sent after signing in again', async () => {
+  const { api } = await openAsUnregistered('Register', {
+    ...createSignInStubs(),
+    'POST /ct/register': replyWithProblem(401, 'unauthenticated'),
+  });
+  await fillRegistration();
+  await pressButton('Register');
+  api.stub({ 'POST /ct/register': REGISTERED_PROFILE });
+
+  await pressButton('Register');
+  await completeSignIn();
+
+  expect(api.getRequests('POST /ct/register').at(-1)).toMatchObject({
+    body: { homeAddress: '14 Orchard Close' },
+    headers: { Authorization: 'Bearer megan-id-new-token' },
+  });
+});
