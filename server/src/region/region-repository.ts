@@ -6,9 +6,6 @@ import type { Database } from '../database/connection.js';
 import { publishNotification } from '../database/notifications.js';
 import { REGION_FORMAT_VERSION, type RegionData, type RegionVersion } from './region.js';
 
-/** Each chunk is a round trip to the thread pool, and zlib's default of 16 kB makes a load much slower. */
-const GUNZIP_CHUNK_BYTES = 1024 * 1024;
-
 /** Replaces the stored region and notifies every server, all or nothing. */
 export async function saveRegion(database: Database, data: RegionData, regionVersion: RegionVersion): Promise<void> {
   const parts = await Promise.all(
@@ -35,20 +32,26 @@ export function findRegionImport(database: Database) {
   return database.selectFrom('regionImports').selectAll().executeTakeFirst();
 }
 
-/** Returns undefined unless `version` is the stored import. */
+/** Returns undefined if another import replaces `version` before it is fully loaded. */
 export async function loadRegionData(database: Database, version: string): Promise<RegionData | undefined> {
-  // One statement sees one snapshot, so the parts cannot come from two imports.
-  const parts = await database
-    .selectFrom(['regionParts', 'regionImports'])
-    .select(['name', 'content'])
-    .where('version', '=', version)
-    .execute();
-  if (parts.length === 0) return undefined;
-
-  // Decoding part by part lets requests run in between.
+  const parts = await database.selectFrom('regionParts').select('name').execute();
   const data: Record<string, unknown> = {};
-  for (const { name, content } of parts) {
-    data[name] = deserialize(await promisify(gunzip)(content, { chunkSize: GUNZIP_CHUNK_BYTES }));
+  // Loading part by part bounds the temporary memory, and lets requests run in between.
+  for (const { name } of parts) {
+    const part = await database
+      .selectFrom(['regionParts', 'regionImports'])
+      .select('content')
+      .where('name', '=', name)
+      .where('version', '=', version)
+      .executeTakeFirst();
+    if (!part) return undefined;
+    data[name] = await decodePart(part.content);
   }
   return data as RegionData;
+}
+
+async function decodePart(content: Buffer): Promise<unknown> {
+  // gzip ends with the expanded size. One chunk of that size avoids a copy, and a thread pool round trip for each 16 kB.
+  const expandedBytes = content.readUInt32LE(content.length - 4);
+  return deserialize(await promisify(gunzip)(content, { chunkSize: expandedBytes + constants.Z_MIN_CHUNK }));
 }
