@@ -63,6 +63,7 @@ function drawBearing(colors: Colors): string {
 function listImages(): [name: string, svg: string][] {
   return Object.entries(PALETTE).flatMap(([colorScheme, colors]) => [
     [`bearing-${colorScheme}`, drawBearing(colors)],
+    [`car-dimmed-${colorScheme}`, drawPin('car', DIAMETERS.car, { ...colors, 'car-club': colors.outline })],
     ...(Object.keys(DIAMETERS) as PinKind[]).flatMap((kind): [string, string][] => [
       [`${kind}-${colorScheme}`, drawPin(kind, DIAMETERS[kind], colors)],
       [`${kind}-selected-${colorScheme}`, drawPin(kind, SELECTED_DIAMETER, colors)],

@@ -1,6 +1,6 @@
 import type { FeatureCollection } from 'geojson';
 import type { GeoJSONSource, Map, MapLibreEvent, MapMouseEvent } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import type { MapAdapterProps, MapViewport } from '@/shared/map/map-types';
 import { dispatchPress, toLngLat, useOverlaySources, type OverlaySourceId } from '@/shared/map/overlay-sources';
@@ -14,7 +14,10 @@ export function BrowserMapAdapter(props: MapAdapterProps) {
   const { region, colorScheme, isInteractive, cameraMove } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const viewportRef = useRef<MapViewport>(cameraMove);
-  const [map, setMap] = useState<Map>();
+  const options = useMemo(() => ({ region, colorScheme, isInteractive }), [region, colorScheme, isInteractive]);
+  const [ready, setReady] = useState<{ map: Map; options: typeof options }>();
+  // A map made with earlier options is removed before the other effects of this render run.
+  const map = ready?.options === options ? ready.map : undefined;
 
   const handleClick = useEffectEvent(({ target, point: { x, y }, lngLat }: MapMouseEvent) => {
     const features = target
@@ -35,19 +38,24 @@ export function BrowserMapAdapter(props: MapAdapterProps) {
   useEffect(() => {
     const container = containerRef.current;
     if (!container) return;
-    const options = { region, colorScheme, isInteractive, viewport: viewportRef.current };
-    const createdMap = createBrowserMap(container, options, setMap);
+    const createdMap = createBrowserMap(container, { ...options, viewport: viewportRef.current }, (map) =>
+      setReady({ map, options }),
+    );
     createdMap.on('click', (event) => handleClick(event));
     createdMap.on('movestart', (event) => handleMoveStart(event));
     createdMap.on('moveend', (event) => handleMoveEnd(event));
     return () => {
-      setMap(undefined);
+      setReady(undefined);
       createdMap.remove();
     };
-  }, [region, colorScheme, isInteractive]);
+  }, [options]);
 
+  // Each move is made once, so that a change of theme keeps the traveller's panning.
+  const appliedMoveRef = useRef(cameraMove);
   useEffect(() => {
-    map?.easeTo({ center: toLngLat(cameraMove.center), zoom: cameraMove.zoom, duration: cameraMove.durationMs });
+    if (!map || appliedMoveRef.current === cameraMove) return;
+    appliedMoveRef.current = cameraMove;
+    map.easeTo({ center: toLngLat(cameraMove.center), zoom: cameraMove.zoom, duration: cameraMove.durationMs });
   }, [map, cameraMove]);
 
   const sources = useOverlaySources(props);

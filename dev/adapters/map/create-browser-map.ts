@@ -11,6 +11,9 @@ import { createOverlayLayers } from '@/shared/map/style/overlay-layers';
 
 addProtocol('pmtiles', new Protocol().tile);
 
+/** The pin images are made for a phone's pixel density, and would be jagged on a desktop screen. */
+const IMAGE_RESIZE_FACTOR = window.devicePixelRatio < 2 ? 0.5 : 1;
+
 type BrowserMapOptions = Pick<MapAdapterProps, 'region' | 'colorScheme' | 'isInteractive'> & { viewport: MapViewport };
 
 /** Creates a map with empty overlay sources, and calls `onReady` once they accept data. */
@@ -45,7 +48,7 @@ export function createBrowserMap(container: HTMLElement, options: BrowserMapOpti
   map.once('remove', () => (isRemoved = true));
   void Promise.all([pinImagesPromise, map.once('style.load')]).then(([pinImages]) => {
     if (isRemoved) return;
-    for (const { name, image } of pinImages) map.addImage(name, image);
+    for (const { name, bitmap } of pinImages) map.addImage(name, bitmap, { pixelRatio: IMAGE_RESIZE_FACTOR });
     const layers = createOverlayLayers(colorScheme);
     for (const sourceId of OVERLAY_SOURCE_IDS) {
       map.addSource(sourceId, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
@@ -61,6 +64,7 @@ const pinImagesPromise = Promise.all(
     const image = new Image();
     image.src = Asset.fromModule(moduleId).uri;
     await image.decode();
-    return { name, image };
+    const resizeWidth = image.width * IMAGE_RESIZE_FACTOR;
+    return { name, bitmap: await createImageBitmap(image, { resizeWidth, resizeQuality: 'high' }) };
   }),
 );

@@ -13,6 +13,7 @@ export interface MapPin extends Coordinate {
   label: string;
   /** The direction in which buses leave a stop, in degrees clockwise from north. */
   bearing?: number;
+  /** For cars only: grey, because it is in use. */
   isDimmed?: boolean;
 }
 

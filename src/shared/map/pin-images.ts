@@ -8,6 +8,8 @@ export const PIN_IMAGES: Record<string, number> = {
   'bus-selected-light': require('../../../assets/pins/bus-selected-light.png'),
   'car-dark': require('../../../assets/pins/car-dark.png'),
   'car-light': require('../../../assets/pins/car-light.png'),
+  'car-dimmed-dark': require('../../../assets/pins/car-dimmed-dark.png'),
+  'car-dimmed-light': require('../../../assets/pins/car-dimmed-light.png'),
   'car-selected-dark': require('../../../assets/pins/car-selected-dark.png'),
   'car-selected-light': require('../../../assets/pins/car-selected-light.png'),
   'parkride-dark': require('../../../assets/pins/parkride-dark.png'),

@@ -17,6 +17,8 @@ export const FONTS = {
 export const OUTSIDE_OPACITY = 0.42;
 export const COVERAGE_OPACITY: Expression = ['case', ['has', 'isOutside'], OUTSIDE_OPACITY, 1];
 
+export const IS_DIMMED: Expression = ['==', ['get', 'isDimmed'], true];
+
 export function selectSourceLayer(name: string) {
   return { source: BASE_SOURCE_ID, 'source-layer': name };
 }

@@ -1,17 +1,10 @@
-import type { LayerSpecification, SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
+import type { LayerSpecification } from '@maplibre/maplibre-react-native';
 
-import { MAP_PALETTE, PALETTE, type ColorScheme, type Colors } from '../../theme/palette';
+import { PALETTE, type ColorScheme, type Colors } from '../../theme/palette';
 import type { OverlaySourceId } from '../overlay-sources';
-import { PIN_COLOR_TOKENS, PIN_IMAGE_SCALE } from '../pin-appearance';
-import { FONTS, interpolateByZoom, type Expression } from './expressions';
-
-/** Below this zoom a bus stop is a dot. Above it, a stop is a dot only where its pin would overlap another. */
-const BUS_PIN_MIN_ZOOM = 14.2;
-/** From this zoom the two stops of a pair are far enough apart to draw both, with their directions and names. */
-const BUS_DETAIL_MIN_ZOOM = 16.4;
-
-const IS_BUS: Expression = ['==', ['get', 'kind'], 'bus'];
-const IS_DIMMED: Expression = ['==', ['get', 'isDimmed'], true];
+import { IS_DIMMED, interpolateByZoom, type Expression } from './expressions';
+import { createOverlayLabelLayer } from './overlay-label-layer';
+import { createPinLayers, createSelectedPinLayer } from './pin-layers';
 
 /** Returns the layers of each overlay source, bottom first. */
 export function createOverlayLayers(colorScheme: ColorScheme): Record<OverlaySourceId, LayerSpecification[]> {
@@ -21,18 +14,7 @@ export function createOverlayLayers(colorScheme: ColorScheme): Record<OverlaySou
     pins: createPinLayers(colorScheme),
     markers: createMarkerLayers(colorScheme),
     position: createPositionLayers(colors),
-    selection: [
-      {
-        id: 'selected-pin',
-        type: 'symbol',
-        source: 'selection',
-        layout: {
-          'icon-image': ['concat', ['get', 'kind'], `-selected-${colorScheme}`],
-          'icon-size': 1 / PIN_IMAGE_SCALE,
-          'icon-allow-overlap': true,
-        },
-      },
-    ],
+    selection: [createSelectedPinLayer(colorScheme)],
   };
 }
 
@@ -67,75 +49,6 @@ function createLineLayers(colors: Colors): LayerSpecification[] {
   return [...createLayers('dimmed-line', IS_DIMMED, 0.38, 3.5), ...createLayers('line', ['!', IS_DIMMED], 1, 4.5)];
 }
 
-function createPinLayers(colorScheme: ColorScheme): LayerSpecification[] {
-  const colors = PALETTE[colorScheme];
-  const createPinLayer = (
-    id: string,
-    filter: Expression,
-    layout: SymbolLayerSpecification['layout'],
-  ): SymbolLayerSpecification => ({
-    id,
-    type: 'symbol',
-    source: 'pins',
-    filter,
-    layout: { 'icon-image': ['concat', ['get', 'kind'], `-${colorScheme}`], 'icon-padding': 0, ...layout },
-    paint: { 'icon-opacity': ['case', IS_DIMMED, 0.5, 1] },
-  });
-  const scaleIcon = (fromZoom: number, fromScale: number, toZoom: number) =>
-    interpolateByZoom({ [fromZoom]: fromScale / PIN_IMAGE_SCALE, [toZoom]: 1 / PIN_IMAGE_SCALE });
-  const busIconSize = scaleIcon(BUS_PIN_MIN_ZOOM, 0.8, BUS_DETAIL_MIN_ZOOM);
-
-  return [
-    {
-      id: 'bus-dot',
-      type: 'circle',
-      source: 'pins',
-      filter: IS_BUS,
-      minzoom: 11.5,
-      maxzoom: BUS_DETAIL_MIN_ZOOM,
-      paint: {
-        'circle-color': colors[PIN_COLOR_TOKENS.bus],
-        'circle-radius': interpolateByZoom({ 11.5: 1, 13: 2.2, 15: 3.4 }),
-        'circle-stroke-color': colors.surface,
-        'circle-stroke-width': interpolateByZoom({ 11.5: 0.3, 14: 1.2 }),
-      },
-    },
-    {
-      ...createLabelLayer('bus-label', 'pins', colorScheme, colors.accent, 1.6),
-      filter: IS_BUS,
-      minzoom: BUS_DETAIL_MIN_ZOOM,
-    },
-    {
-      ...createPinLayer('bus-pin', IS_BUS, {
-        'icon-size': busIconSize,
-        'icon-padding': interpolateByZoom({ 14: 14, 16: 0 }),
-      }),
-      minzoom: BUS_PIN_MIN_ZOOM,
-      maxzoom: BUS_DETAIL_MIN_ZOOM,
-    },
-    {
-      ...createPinLayer('bus-bearing', ['has', 'bearing'], {
-        'icon-image': ['concat', 'bearing-', colorScheme],
-        'icon-size': busIconSize,
-        'icon-rotate': ['get', 'bearing'],
-        'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
-      }),
-      minzoom: BUS_DETAIL_MIN_ZOOM,
-    },
-    {
-      ...createPinLayer('bus-detail-pin', IS_BUS, { 'icon-size': busIconSize, 'icon-allow-overlap': true }),
-      minzoom: BUS_DETAIL_MIN_ZOOM,
-    },
-    {
-      ...createLabelLayer('major-label', 'pins', colorScheme, colors.foreground, 1.7),
-      filter: ['match', ['get', 'kind'], ['station', 'parkride'], true, false],
-      minzoom: 13.5,
-    },
-    createPinLayer('major-pin', ['!', IS_BUS], { 'icon-size': scaleIcon(9, 0.5, 14.5), 'icon-allow-overlap': true }),
-  ];
-}
-
 function createMarkerLayers(colorScheme: ColorScheme): LayerSpecification[] {
   const { foreground, surface } = PALETTE[colorScheme];
   const color: Expression = ['to-color', ['coalesce', ['get', 'color'], foreground]];
@@ -167,8 +80,12 @@ function createMarkerLayers(colorScheme: ColorScheme): LayerSpecification[] {
         'circle-stroke-width': 3,
       },
     },
-    { ...createLabelLayer('stop-marker-label', 'markers', colorScheme, foreground, 0.9), filter: isStop, minzoom: 15 },
-    { ...createLabelLayer('marker-label', 'markers', colorScheme, foreground, 1.1), filter: ['!', isStop] },
+    {
+      ...createOverlayLabelLayer('stop-marker-label', 'markers', colorScheme, foreground, 0.9),
+      filter: isStop,
+      minzoom: 15,
+    },
+    { ...createOverlayLabelLayer('marker-label', 'markers', colorScheme, foreground, 1.1), filter: ['!', isStop] },
   ];
 }
 
@@ -192,30 +109,4 @@ function createPositionLayers(colors: Colors): LayerSpecification[] {
       },
     },
   ];
-}
-
-function createLabelLayer(
-  id: string,
-  source: OverlaySourceId,
-  colorScheme: ColorScheme,
-  color: string,
-  offsetEm: number,
-): SymbolLayerSpecification {
-  return {
-    id,
-    type: 'symbol',
-    source,
-    layout: {
-      'text-field': ['get', 'label'],
-      // Without `literal`, the native bridge cannot tell an array of strings from an expression.
-      'text-font': ['literal', FONTS.medium],
-      'text-size': 12,
-      'text-line-height': 1.1,
-      'text-max-width': 8,
-      'text-variable-anchor': ['literal', ['top', 'bottom', 'left', 'right']],
-      'text-radial-offset': offsetEm,
-      'text-justify': 'auto',
-    },
-    paint: { 'text-color': color, 'text-halo-color': MAP_PALETTE[colorScheme].land, 'text-halo-width': 1.6 },
-  };
 }
