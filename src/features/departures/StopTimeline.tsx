@@ -36,7 +36,7 @@ export function StopTimeline({ stops, route, selectedIndex = 0 }: StopTimelinePr
               >
                 {stop.time}
               </Text>
-              {stop.replacedTime && (
+              {isKeyStop && stop.replacedTime && (
                 <Text variant="mono" color="foreground-secondary" className="-mt-1 line-through">
                   {stop.replacedTime}
                 </Text>

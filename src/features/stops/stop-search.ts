@@ -9,7 +9,10 @@ export function searchStops(stops: readonly Stop[], query: string): Stop[] {
     searchesByStops.get(stops) ??
     createTextSearch(
       [...stops].sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name)),
-      (stop) => ({ title: stop.name, detail: `${stop.code} ${stop.locality ?? ''}` }),
+      (stop) => ({
+        title: stop.name,
+        detail: `${stop.code} ${stop.locality ?? ''} ${stop.type === 'station' ? 'railway train station' : ''}`,
+      }),
     );
   searchesByStops.set(stops, search);
   return search(query);

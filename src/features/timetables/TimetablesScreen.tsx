@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { StopBoards, toTripParams, useRefreshLiveData, useTimetables } from '@/features/departures';
 import { useStarredStops, useStops, type Stop } from '@/features/stops';
 import { useAppNavigation } from '@/navigation/routes';
+import { useIsOnline } from '@/shared/api/useIsOnline';
 import { SCREEN_MARGIN } from '@/shared/theme/metrics';
 import {
   RefreshButton,
@@ -16,6 +16,7 @@ import {
   UpdatedStamp,
   useRefreshControl,
 } from '@/shared/ui';
+import { StaleBanner } from '@/shared/ui/StaleBanner';
 
 import { SearchResultRow } from './SearchResultRow';
 import { TimetableQueryView } from './TimetableQueryView';
@@ -23,6 +24,7 @@ import { useTimetableSearch } from './useTimetableSearch';
 
 export function TimetablesScreen() {
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const query = useTimetables();
   const stopsQuery = useStops();
   const { starredStops } = useStarredStops();
@@ -44,9 +46,11 @@ export function TimetablesScreen() {
       />
       <SearchField label="Route number or stop name" value={searchText} onChangeText={setSearchText} />
       <UpdatedStamp updatedAtMs={query.updatedAtMs} />
+      {query.data && <StaleBanner query={query} contentName="timetables" />}
       {starredStops.length > 0 && !isSearching && (
         <Section title="Starred">
           <StopBoards
+            hasFallbackBanner={isOnline && !query.error}
             stops={starredStops}
             onStopPress={openStop}
             onDeparturePress={(departure) => navigation.navigate('Trip', toTripParams(departure))}
@@ -79,10 +83,10 @@ export function TimetablesScreen() {
 
   return (
     <Screen isScrollable={false}>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={(item) => `${item.type} ${item.id}`}
-        getItemType={(item) => item.type}
+        windowSize={5}
         renderItem={({ item }) => (
           <SearchResultRow
             item={item}
@@ -92,7 +96,6 @@ export function TimetablesScreen() {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}

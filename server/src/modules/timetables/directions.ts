@@ -5,23 +5,36 @@ export interface Direction {
   patterns: Pattern[];
 }
 
+/** A branch is named when at least this share of a direction's trips ends on it. */
+const MIN_BRANCH_SHARE = 0.25;
+
 /** Splits a route's patterns into one or two named directions. */
 export function groupByDirection(timetable: Timetable, patterns: Pattern[]): Direction[] {
-  const getStopNames = (pattern: Pattern) => pattern.stopIndexes.map((stopIndex) => timetable.stops[stopIndex].name);
-  const groups = [0, 1].map((directionId) => patterns.filter((pattern) => pattern.directionId === directionId));
-  return groups
+  return [0, 1]
+    .map((directionId) => patterns.filter((pattern) => pattern.directionId === directionId))
     .filter((group) => group.length > 0)
-    .map((group) => ({ name: formatDirectionName(getStopNames(findMainPattern(group))), patterns: group }));
+    .map((group) => ({ name: formatDirectionName(timetable, group), patterns: group }));
 }
 
-/** The pattern with the most stop times. */
-function findMainPattern(patterns: Pattern[]): Pattern {
+/** Names a direction after the ends of its busiest pattern and of any major branch. */
+function formatDirectionName(timetable: Timetable, patterns: Pattern[]): string {
+  const getStopNames = (pattern: Pattern) => pattern.stopIndexes.map((stopIndex) => timetable.stops[stopIndex].name);
   const countStopTimes = (pattern: Pattern) => pattern.tripIndexes.length * pattern.stopIndexes.length;
-  return patterns.reduce((main, pattern) => (countStopTimes(pattern) > countStopTimes(main) ? pattern : main));
-}
+  const mainNames = getStopNames(patterns.toSorted((a, b) => countStopTimes(b) - countStopTimes(a))[0]);
+  if (mainNames[0] === mainNames.at(-1)) {
+    return `${mainNames[0]} circular via ${mainNames[Math.ceil((mainNames.length - 1) / 3)]}`;
+  }
 
-function formatDirectionName(stopNames: string[]): string {
-  const [firstName, lastName] = [stopNames[0], stopNames[stopNames.length - 1]];
-  if (firstName !== lastName) return `${firstName} to ${lastName}`;
-  return `${firstName} circular via ${stopNames[Math.ceil((stopNames.length - 1) / 3)]}`;
+  const formatEnd = (position: 0 | -1) => {
+    const tripEndNames = patterns.flatMap((pattern) =>
+      pattern.tripIndexes.map(() => getStopNames(pattern).at(position) ?? ''),
+    );
+    const branchNames = [...new Set(tripEndNames)].filter(
+      (name) =>
+        !mainNames.includes(name) &&
+        tripEndNames.filter((endName) => endName === name).length >= tripEndNames.length * MIN_BRANCH_SHARE,
+    );
+    return [mainNames.at(position), ...branchNames.slice(0, 1)].join(' or ');
+  };
+  return `${formatEnd(0)} to ${formatEnd(-1)}`;
 }

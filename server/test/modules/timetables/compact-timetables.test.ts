@@ -48,6 +48,14 @@ test('each direction is named after its ends', async () => {
   expect(routes[0].directions).toEqual(['Stop A to Stop B', 'Stop B to Stop A']);
 });
 
+test('a branching direction names both of its ends', async () => {
+  const { routes } = await compactTrips([
+    { id: 'T1', calls: 'A 08:00, B 08:10, C 08:20' },
+    { id: 'T2', calls: 'A 09:00, D 09:10' },
+  ]);
+  expect(routes[0].directions).toEqual(['Stop A to Stop C or Stop D']);
+});
+
 test('a circular direction is named after a stop on its way out', async () => {
   const { routes } = await compactTrips([{ id: 'T1', calls: 'A 08:00, B 08:10, C 08:20, A 08:30' }]);
   expect(routes[0].directions).toEqual(['Stop A circular via Stop B']);

@@ -38,7 +38,7 @@ export function RouteControls({ route, model }: { route: RouteTimetable; model: 
         <Banner
           tone="neutral"
           icon="time-outline"
-          message={`Next runs ${formatInlineDate(getLondonDate(nextTripMs), nowMs)} at ${formatTime(nextTripMs)}`}
+          message={`Next trip this way: ${formatInlineDate(getLondonDate(nextTripMs), nowMs)} at ${formatTime(nextTripMs)}`}
         />
       )}
       <Notices routeNumbers={[route.number]} stopIds={route.stops.map((stop) => stop.id)} />

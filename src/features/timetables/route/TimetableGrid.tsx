@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 import Animated, {
   clamp,
-  useAnimatedRef,
+  useAnimatedReaction,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
   useDerivedValue,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { TEXT_SIZES } from '@/shared/theme/typography';
 import { Text } from '@/shared/ui';
@@ -46,10 +48,16 @@ export function TimetableGrid({
   const { rowHeight, headerHeight, columnWidth, stopColumnWidth } = metrics;
   const [gridTop, setGridTop] = useState(0);
   const [topBlock, setTopBlock] = useState(0);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
   const rowsHeight = rows.length * rowHeight;
   const headerOffset = useDerivedValue(() => clamp(scrollOffset.get() - gridTop, 0, rowsHeight));
+  useAnimatedReaction(
+    () => Math.floor(headerOffset.get() / rowHeight / ROW_BLOCK_SIZE),
+    (block, previousBlock) => {
+      if (block !== previousBlock) scheduleOnRN(setTopBlock, block);
+    },
+  );
   const cornerStyle = useAnimatedStyle(() => ({ transform: [{ translateY: headerOffset.get() }] }));
 
   const startRow = Math.max(topBlock - 1, 0) * ROW_BLOCK_SIZE;
@@ -60,13 +68,7 @@ export function TimetableGrid({
   );
 
   return (
-    <Animated.ScrollView
-      ref={scrollRef}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) =>
-        setTopBlock(Math.max(Math.floor((nativeEvent.contentOffset.y - gridTop) / rowHeight / ROW_BLOCK_SIZE), 0))
-      }
-    >
+    <Animated.ScrollView onScroll={handleScroll}>
       <View onLayout={({ nativeEvent }) => setGridTop(nativeEvent.layout.height)}>{header}</View>
       <View
         className="flex-row border-t border-outline-variant bg-surface"

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import { GRACE_MS, type Departure, type Timetables } from '@/features/departures';
 import { Notices } from '@/features/feed';
@@ -18,25 +17,27 @@ interface StopTimetableProps {
   timetables: Timetables;
   stop: Stop;
   onDeparturePress(departure: Departure): void;
+  onRoutePress(routeId: string): void;
 }
 
-export function StopTimetable({ timetables, stop, onDeparturePress }: StopTimetableProps) {
+export function StopTimetable({ timetables, stop, onDeparturePress, onRoutePress }: StopTimetableProps) {
   const nowMs = useNow();
   const today = getLondonDate(nowMs);
   const [date, setDate] = useState(today);
   const [filterLabel, setFilterLabel] = useState<string>();
-  const [hasEarlierHours, setHasEarlierHours] = useState(false);
+  const [hasEarlierDepartures, setHasEarlierDepartures] = useState(false);
 
   const filters = useMemo(() => listRouteFilters(timetables, stop), [timetables, stop]);
   const filter = filters.find(({ label }) => label === filterLabel);
   const filteredTimetables = useMemo(() => filterRoutes(timetables, filter), [timetables, filter]);
   const departures = useMemo(() => listDayDepartures(filteredTimetables, stop, date), [filteredTimetables, stop, date]);
-  const groups = useMemo(() => groupByHour(departures), [departures]);
 
-  const nextDeparture =
-    date === today ? departures.find(({ scheduled }) => Date.parse(scheduled) >= nowMs - GRACE_MS) : undefined;
-  const nextGroupIndex = groups.findIndex((group) => nextDeparture && group.departures.includes(nextDeparture));
-  const firstGroupIndex = hasEarlierHours ? 0 : Math.max(nextGroupIndex, 0);
+  const nextIndex =
+    date === today ? departures.findIndex(({ scheduled }) => Date.parse(scheduled) >= nowMs - GRACE_MS) : -1;
+  const nextDeparture = departures[nextIndex];
+  const firstIndex = hasEarlierDepartures ? 0 : Math.max(nextIndex, 0);
+  const groups = useMemo(() => groupByHour(departures.slice(firstIndex)), [departures, firstIndex]);
+  const filteredRouteId = filteredTimetables.routes.length === 1 ? filteredTimetables.routes[0]?.id : undefined;
 
   const header = (
     <View className="gap-2 pt-1">
@@ -65,20 +66,31 @@ export function StopTimetable({ timetables, stop, onDeparturePress }: StopTimeta
           stopIds={[stop.id]}
           at={date === today ? undefined : new Date(getLondonEpochMs(date, '12:00'))}
         />
-        {firstGroupIndex > 0 && (
-          <Button variant="quiet" icon="arrow-up" label="Earlier today" onPress={() => setHasEarlierHours(true)} />
+        {filteredRouteId && (
+          <Button
+            variant="secondary"
+            icon="grid-outline"
+            label="Full route timetable"
+            onPress={() => onRoutePress(filteredRouteId)}
+          />
+        )}
+        {firstIndex > 0 && (
+          <Button variant="quiet" icon="arrow-up" label="Earlier today" onPress={() => setHasEarlierDepartures(true)} />
         )}
       </View>
     </View>
   );
 
   return (
-    <FlashList
-      data={groups.slice(firstGroupIndex)}
+    <FlatList
+      data={groups}
+      keyExtractor={({ hour }) => `${date} ${hour}`}
+      initialNumToRender={2}
+      maxToRenderPerBatch={1}
+      windowSize={5}
       renderItem={({ item }) => (
         <HourCard group={item} nextDeparture={nextDeparture} onDeparturePress={onDeparturePress} />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={
         groups.length === 0 ? (

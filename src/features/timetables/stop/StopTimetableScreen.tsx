@@ -35,6 +35,7 @@ export function StopTimetableScreen({ route: { params } }: ScreenProps<'StopTime
         timetables={query.data}
         stop={stop}
         onDeparturePress={(departure) => navigation.navigate('Trip', toTripParams(departure))}
+        onRoutePress={(routeId) => navigation.navigate('RouteTimetable', { routeId, stopId: stop.id })}
       />
     </Screen>
   );
