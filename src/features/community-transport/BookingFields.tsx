@@ -7,6 +7,7 @@ import { addDays, getLondonDate } from '@/shared/time/london-time';
 import { Button, DateField, PickerField, Stepper, TimeField } from '@/shared/ui';
 
 import { toBookingPlace, type BookingFormInput, type BookingFormOutput } from './booking-form';
+import { formatPlaceName } from './booking-presentation';
 
 const { minDaysAhead, maxDaysAhead, minPassengers, maxPassengers } = DOMAIN_RULES.booking;
 
@@ -27,7 +28,7 @@ function PlaceField({ control, name, label }: FieldsProps & { name: 'pickup' | '
     <PickerField
       label={label}
       icon={name === 'pickup' ? 'radio-button-off' : 'location-outline'}
-      text={field.value?.label}
+      text={field.value ? formatPlaceName(field.value) : undefined}
       placeholder="Search for a place"
       error={fieldState.error?.message}
       onPress={choosePlace}

@@ -4,6 +4,7 @@ import type { PlaceChoice } from '@/features/places';
 import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import type { Schema } from '@/shared/api/types';
 import { computeDistanceM } from '@/shared/geo/coordinate';
+import { joinParts } from '@/shared/text/join-parts';
 import { countDaysBetween, getLondonDate } from '@/shared/time/london-time';
 
 import type { Booking } from './api';
@@ -61,8 +62,7 @@ export function createBookingDefaults(template: Booking | undefined): BookingFor
   };
 }
 
-/** The label includes the description, because "Home" alone would tell the driver nothing. */
+/** The label includes the description, so that the driver can tell apart places of one name. */
 export function toBookingPlace({ label, description, lat, lon }: PlaceChoice): Schema<'BookingPlace'> {
-  const fullLabel = description ? `${label}, ${description}` : label;
-  return { label: fullLabel.slice(0, DOMAIN_RULES.profile.maxAddressLength), lat, lon };
+  return { label: joinParts(label, description).slice(0, DOMAIN_RULES.profile.maxAddressLength), lat, lon };
 }

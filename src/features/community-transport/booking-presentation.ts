@@ -32,9 +32,9 @@ export const BOOKING_MESSAGES = {
   invalid_status_transition: "This booking has changed, and can't be cancelled now.",
 } satisfies ProblemMessages;
 
-/** "Civic Centre" for "Civic Centre, Godfrey Road". */
+/** "Civic Centre" for "Civic Centre · Town hall · Newtown". */
 export function formatPlaceName(place: Schema<'BookingPlace'>): string {
-  return place.label.split(', ')[0] ?? place.label;
+  return place.label.split(' · ')[0] ?? place.label;
 }
 
 /** "Pick-up 07:50 · return 17:15". */

@@ -13,7 +13,7 @@ export function buildBooking(overrides: Partial<Schema<'Booking'>> = {}): Schema
     outboundTime: '07:50',
     returnTime: '17:15',
     pickup: { label: 'Orchard Close', lat: 52, lon: -1 },
-    dropoff: { label: 'Civic Centre, High Street', lat: 52.02, lon: -1 },
+    dropoff: { label: 'Civic Centre · Town hall · Newtown', lat: 52.02, lon: -1 },
     passengers: 2,
     status: 'confirmed',
     cancelBy: '2027-01-14T17:00:00.000Z',

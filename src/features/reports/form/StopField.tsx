@@ -28,7 +28,8 @@ interface StopFieldProps {
 export function StopField({ catalogue, stop, error, onChange, onSuggest }: StopFieldProps) {
   const { requestStop } = useStopPicker();
   const { position, isLocating, requestLocation } = useUserLocation();
-  const [nearest] = position ? findNearestStops(catalogue.stops, position, { limit: 1 }) : [];
+  const busStops = catalogue.stops.filter(({ type }) => type === 'bus');
+  const [nearest] = position ? findNearestStops(busStops, position, { limit: 1 }) : [];
   const suggestedStopId = stop ? undefined : nearest?.stop.id;
 
   useEffect(() => {

@@ -26,6 +26,9 @@ export const nativeFiles: FileAdapter = {
   },
 
   async appendFilePart(formData, fieldName, fileName, mimeType) {
-    formData.append(fieldName, { uri: getDocumentFile(fileName).uri, name: fileName, type: mimeType });
+    const file = getDocumentFile(fileName);
+    // Otherwise the upload would fail as a network error, and be retried for ever.
+    if (!file.exists) throw new Error(`File "${fileName}" does not exist`);
+    formData.append(fieldName, { uri: file.uri, name: fileName, type: mimeType });
   },
 };
