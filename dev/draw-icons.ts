@@ -1,4 +1,6 @@
-// Draws the images of assets/icons/. Run `npx tsx dev/draw-icons.ts` after changing the logo or its colours.
+// Draws the app's icons and the web pages'. Run `npx tsx dev/draw-icons.ts` after changing the logo or its colours.
+import { writeFileSync } from 'node:fs';
+
 import { chromium } from '@playwright/test';
 
 import { findChromium } from '../e2e/support/environment';
@@ -26,11 +28,18 @@ const IMAGES = {
   splash: drawTile(LOGO.cornerRadius) + MARK,
 };
 
+function createSvg(content: string): string {
+  const viewBox = `0 0 ${LOGO.size} ${LOGO.size}`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE}" viewBox="${viewBox}">${content}</svg>\n`;
+}
+
 async function writeImages() {
+  writeFileSync('server/web/static/icon.svg', createSvg(IMAGES.splash));
+
   const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const [name, content] of Object.entries(IMAGES)) {
-    await page.setContent(`<svg width="${IMAGE_SIZE}" viewBox="0 0 ${LOGO.size} ${LOGO.size}">${content}</svg>`);
+    await page.setContent(createSvg(content));
     await page.locator('svg').screenshot({ path: `assets/icons/${name}.png`, omitBackground: true });
   }
   await browser.close();

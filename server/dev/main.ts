@@ -8,6 +8,7 @@ import { createApp } from '../src/app.js';
 import { parseConfig } from '../src/config.js';
 import { createContext } from '../src/context.js';
 import { runEntryPoint } from '../src/entry-point.js';
+import { addOfficer } from '../src/modules/admin/officers.js';
 import { startServer, waitForShutdownSignal } from '../src/server.js';
 import { dropDatabase, getDevelopmentDatabaseUrl, replaceDatabaseName } from './database-administration.js';
 import { DEVELOPMENT_API_KEY } from './development-api-key.js';
@@ -16,7 +17,7 @@ import { startMailCatcher } from './mail-catcher.js';
 import { prepareDatabase } from './prepare-database.js';
 import { prepareMapDirectory, prepareRegionDirectory } from './prepare-region.js';
 import { seedSamplePosts } from './sample-posts.js';
-import { seedTestLogins } from './test-logins.js';
+import { SAMPLE_OFFICER_EMAIL, seedTestLogins } from './test-logins.js';
 
 const { values: options } = parseArgs({
   options: {
@@ -59,6 +60,7 @@ async function startDevelopmentServer(): Promise<void> {
   );
   cleanupTasks.push(close);
   const testLogins = await seedTestLogins(context);
+  await addOfficer(context.database, SAMPLE_OFFICER_EMAIL);
   await seedSamplePosts(context);
 
   const app = express()
@@ -76,7 +78,7 @@ async function startDevelopmentServer(): Promise<void> {
 
   console.log(`\nRegion       ${context.regionStore.getRegion().info.name}`);
   console.log(`API          ${apiUrl}`);
-  console.log(`Back office  ${apiUrl}/admin`);
+  console.log(`Back office  ${apiUrl}/admin (sign in as ${SAMPLE_OFFICER_EMAIL})`);
   console.log(`Mail inbox   ${mailCatcher.inboxUrl}`);
   console.log('Test logins (their codes arrive in the inbox)');
   for (const { email, description } of testLogins) console.log(`  ${email}  ${description}`);

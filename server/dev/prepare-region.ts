@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { DateTime } from 'luxon';
-import { LOCAL_TIME_ZONE } from '../src/clock.js';
+import { getToday, systemClock } from '../src/clock.js';
 import { OperatorError } from '../src/config.js';
 import { buildMap } from '../src/region/map/build-map.js';
 import { buildCachedDirectory, computeFingerprint } from './build-cache.js';
@@ -17,7 +16,7 @@ export async function prepareRegionDirectory(): Promise<string> {
     return directory;
   }
 
-  const today = DateTime.now().setZone(LOCAL_TIME_ZONE).toFormat('yyyy-MM-dd');
+  const today = getToday(systemClock);
   const fingerprint = await computeFingerprint([resolveSourcePath('dev/sample-region')]);
   return buildCachedDirectory(`sample-region-${today}-${fingerprint}`, (directory) => {
     console.log('Generating the sample region');

@@ -6,13 +6,21 @@ import { connectDatabase, type Database } from './database/connection.js';
 import { applyMigrations, assertNoPendingMigrations } from './database/migrations.js';
 import { runEntryPoint } from './entry-point.js';
 import { createLogger } from './logger.js';
+import { addOfficer, removeOfficer } from './modules/admin/officers.js';
 import { createApiKey, revokeApiKey } from './modules/api-keys/service.js';
+import { emailSchema } from './modules/auth/schemas.js';
 import { importRegion } from './region/import-region.js';
 import { buildMap } from './region/map/build-map.js';
 
 /** npm runs scripts in the package's directory, and records the caller's directory in INIT_CWD. */
 function resolveArgumentPath(argument: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', argument);
+}
+
+function parseEmailArgument(argument: string): string {
+  const email = emailSchema.safeParse(argument).data;
+  if (!email) throw new OperatorError(`"${argument}" is not a valid e-mail address`);
+  return email;
 }
 
 async function useDatabase(task: (database: Database) => Promise<unknown>): Promise<void> {
@@ -62,6 +70,28 @@ program
     await buildMap(directory, outputDirectory);
     console.log(`Wrote the map to ${outputDirectory}`);
   });
+
+program
+  .command('add-officer')
+  .description('let an e-mail address sign in to the back office')
+  .argument('<email>', "the officer's address", parseEmailArgument)
+  .action((email: string) =>
+    useMigratedDatabase(async (database) => {
+      await addOfficer(database, email);
+      console.log(`${email} can sign in at /admin`);
+    }),
+  );
+
+program
+  .command('remove-officer')
+  .description("remove an officer's access and end their sessions")
+  .argument('<email>', "the officer's address", parseEmailArgument)
+  .action((email: string) =>
+    useMigratedDatabase(async (database) => {
+      if (!(await removeOfficer(database, email))) throw new OperatorError(`No officer has the address "${email}"`);
+      console.log(`Removed ${email}`);
+    }),
+  );
 
 program
   .command('create-api-key')

@@ -1,3 +1,4 @@
+import type { OfficerTables } from '../modules/admin/tables.js';
 import type { ApiKeyTables } from '../modules/api-keys/tables.js';
 import type { AuthTables } from '../modules/auth/tables.js';
 import type { CarClubTables } from '../modules/car-club/tables.js';
@@ -15,5 +16,6 @@ export type Tables = ApiKeyTables &
   FeedTables &
   LiveTables &
   MailTables &
+  OfficerTables &
   RegionTables &
   ReportTables;

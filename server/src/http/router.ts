@@ -1,9 +1,8 @@
 import { promisify } from 'node:util';
 import express, { type RequestHandler, type Router } from 'express';
-import type { z } from 'zod';
 import type { AppContext } from '../context.js';
 import { authenticateCaller } from './authentication.js';
-import { ProblemError } from './problem.js';
+import { parseInput } from './parse-input.js';
 import { BinaryBody, EncodedJson } from './response-bodies.js';
 import { getSuccessStatus, type Route } from './route.js';
 
@@ -42,20 +41,4 @@ function createRequestHandler(route: Route, context: AppContext): RequestHandler
     else if (result === undefined) response.end();
     else response.json(result);
   };
-}
-
-function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown, location: string): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-
-  const errors = result.error.issues.map((issue) => ({
-    field: issue.path.join('.') || location,
-    code: issue.code,
-    detail: issue.message,
-  }));
-  const detail = errors
-    .slice(0, 5)
-    .map((error) => `${error.field}: ${error.detail}`)
-    .join('; ');
-  throw new ProblemError(422, 'validation_failed', detail, { errors: errors.slice(0, 50) });
 }

@@ -46,3 +46,19 @@ export async function markPostWithdrawn(database: Database, id: string, now: Dat
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
+
+/** Every post, withdrawn or not, newest first. */
+export function listPostRows(database: Database, range: { offset: number; limit: number }): Promise<FeedPostRow[]> {
+  return database
+    .selectFrom('feedPosts')
+    .selectAll()
+    .orderBy('postedAt', 'desc')
+    .orderBy('id')
+    .offset(range.offset)
+    .limit(range.limit)
+    .execute();
+}
+
+export function findPostRow(database: Database, id: string): Promise<FeedPostRow | undefined> {
+  return database.selectFrom('feedPosts').selectAll().where('id', '=', id).executeTakeFirst();
+}

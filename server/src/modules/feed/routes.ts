@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
-import { createTextSchema } from '../../http/schemas.js';
-import { feedPostInputSchema, feedPostSchema } from './schemas.js';
+import { feedPostInputSchema, feedPostSchema, postIdSchema } from './schemas.js';
 import { listPosts, savePost, withdrawPost } from './service.js';
 
 const listPostsRoute = defineRoute({
@@ -32,7 +31,7 @@ const withdrawPostRoute = defineRoute({
   operationId: 'withdrawFeedPost',
   summary: 'Withdraws a post',
   access: 'api-key',
-  params: z.object({ id: createTextSchema(1, 200) }),
+  params: z.object({ id: postIdSchema }),
   handler: ({ context, params }) => withdrawPost(context, params.id),
 });
 

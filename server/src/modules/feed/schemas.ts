@@ -3,6 +3,8 @@ import { createTextSchema, dateTimeSchema } from '../../http/schemas.js';
 
 export const MAX_POST_LENGTH = 1000;
 
+export const postIdSchema = createTextSchema(1, 200);
+
 const periodFields = {
   startsAt: dateTimeSchema.optional().describe('When the notice starts to apply; absent means at once'),
   endsAt: dateTimeSchema.optional().describe('When the notice stops applying; absent means until it is withdrawn'),
@@ -22,7 +24,7 @@ export const feedPostSchema = z
 
 export const feedPostInputSchema = z
   .object({
-    id: createTextSchema(1, 200).optional().describe("The sender's own id. Sending it again replaces the post."),
+    id: postIdSchema.optional().describe("The sender's own id. Sending it again replaces the post."),
     text: createTextSchema(1, MAX_POST_LENGTH),
     postedAt: dateTimeSchema.optional().describe('Defaults to the time of receipt; a future post is held until then'),
     url: createTextSchema(1, 2000)

@@ -1,0 +1,4 @@
+export interface OfficerTables {
+  officers: { email: string };
+  officerSessions: { tokenHash: string; email: string; expiresAt: Date };
+}
