@@ -38,7 +38,6 @@ export type DetailParams = {
   Contacts: undefined;
   SavedPlaces: undefined;
   About: undefined;
-  Information: { topic: 'privacy' | 'accessibility' | 'credits' };
 };
 
 /** Maps and forms, which cover the tab bar. */

@@ -10,7 +10,7 @@ import { ContactsScreen } from '@/features/contacts';
 import { TripScreen } from '@/features/departures';
 import { FeedScreen } from '@/features/feed';
 import { MapScreen, StopPickerScreen } from '@/features/map';
-import { AboutScreen, InformationScreen, MoreScreen } from '@/features/more';
+import { AboutScreen, MoreScreen } from '@/features/more';
 import { NearbyScreen } from '@/features/nearby';
 import { LocationSearchScreen, PointPickerScreen, SavedPlacesScreen } from '@/features/places';
 import { PlanScreen, ResultsMapScreen, ResultsScreen, RouteDetailScreen } from '@/features/planner';
@@ -47,7 +47,6 @@ export const DETAIL_SCREENS: ScreenTable<keyof DetailParams> = {
   Contacts: ContactsScreen,
   SavedPlaces: SavedPlacesScreen,
   About: AboutScreen,
-  Information: InformationScreen,
 };
 
 export const FULL_SCREENS: ScreenTable<keyof FullScreenParams> = {

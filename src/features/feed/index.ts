@@ -1,3 +1,4 @@
 export { feedResource } from './feed-resource';
 export { FeedScreen } from './FeedScreen';
+export { LatestPostCard } from './LatestPostCard';
 export { Notices } from './Notices';

@@ -1,3 +1,2 @@
-export const AboutScreen = () => null;
-export const InformationScreen = () => null;
-export const MoreScreen = () => null;
+export { AboutScreen } from './AboutScreen';
+export { MoreScreen } from './MoreScreen';

@@ -1,1 +1,1 @@
-export const ServicesScreen = () => null;
+export { ServicesScreen } from './ServicesScreen';
