@@ -1,3 +1,4 @@
+import { computeDistanceM } from '../../geo/index.js';
 import { createRuleError } from '../../http/problem.js';
 import { getOrInsert } from '../../region/get-or-insert.js';
 import type { Region } from '../../region/region.js';
@@ -49,6 +50,7 @@ export class TransitPlanner {
 
   /** Returns the length of the walk all the way, unless it is too long to consider. */
   findDirectWalkM(from: JourneyPoint, to: JourneyPoint, profile: WalkProfile): number | undefined {
+    if (computeDistanceM(from, to) > MAX_DIRECT_WALK_M) return undefined;
     const finder = this.walkFinders[profile];
     if (!finder.hasStreetNearby(from) || !finder.hasStreetNearby(to)) return estimateWalkM(from, to);
     return findWalkPath(this.region.streetGraph, profile, from, to, MAX_DIRECT_WALK_M)?.distanceM;

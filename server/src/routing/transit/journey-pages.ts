@@ -29,7 +29,8 @@ export interface JourneyPage {
   later: PageBoundary;
 }
 
-const FIRST_WINDOW_SECONDS = 80 * 60;
+const FIRST_WINDOW_SECONDS = 90 * 60;
+const MIN_WINDOW_SECONDS = 30 * 60;
 /** A page ends this long after its first journey, so that tonight's last bus is not listed with tomorrow's. */
 const MAX_PAGE_SPAN_SECONDS = 5 * 3600;
 const MAX_SEARCH_SECONDS = 7 * SECONDS_PER_DAY;
@@ -40,7 +41,7 @@ export function getFirstPageBoundary({ direction, time }: TransitQuery): PageBou
 
 /**
  * Returns the useful journeys beyond the boundary, the nearest first: at least `journeyCount` if there are that many.
- * It searches windows of growing length until it has enough.
+ * It searches one window of time after another until it has enough.
  */
 export function findPageJourneys(router: TransitRouter, query: TransitQuery, request: PageRequest): Journey[] {
   const { boundary, journeyCount, walkingDistanceM = Infinity } = request;
@@ -48,7 +49,6 @@ export function findPageJourneys(router: TransitRouter, query: TransitQuery, req
   const getOffset = (journey: Journey) => sign * (getPageTime(query, journey) - boundary.time);
   const meetsRequest = (journey: Journey) =>
     query.direction === 'forward' ? journey.departureTime >= query.time : journey.arrivalTime <= query.time;
-  const searchWindow = router.createWindowSearch(query);
 
   let maxOffset =
     boundary.side === 'later' ? MAX_SEARCH_SECONDS : Math.min(MAX_SEARCH_SECONDS, boundary.time - request.minTime);
@@ -57,12 +57,10 @@ export function findPageJourneys(router: TransitRouter, query: TransitQuery, req
   let candidates: Journey[] = [];
   let journeys: Journey[] = [];
   while (journeys.length < journeyCount && searchedOffset - MAX_SHIFT_SECONDS < maxOffset) {
-    const nextOffset = Math.min(
-      searchedOffset + Math.max(FIRST_WINDOW_SECONDS, searchedOffset),
-      maxOffset + MAX_SHIFT_SECONDS,
-    );
+    const windowSeconds = estimateWindowSeconds(searchedOffset, journeys.length, journeyCount);
+    const nextOffset = Math.min(searchedOffset + windowSeconds, maxOffset + MAX_SHIFT_SECONDS);
     const times = [searchedOffset, nextOffset].map((offset) => boundary.time + sign * offset);
-    const found = searchWindow({ fromTime: Math.min(...times), toTime: Math.max(...times) });
+    const found = router.findWindowJourneys(query, { fromTime: Math.min(...times), toTime: Math.max(...times) });
     searchedOffset = nextOffset;
 
     candidates.push(...found.filter((journey) => beatsWalking(journey, walkingDistanceM, query.mobility)));
@@ -73,6 +71,14 @@ export function findPageJourneys(router: TransitRouter, query: TransitQuery, req
     if (journeys.length > 0) maxOffset = Math.min(maxOffset, getOffset(journeys[0]) + MAX_PAGE_SPAN_SECONDS);
   }
   return journeys.filter((journey) => getOffset(journey) <= maxOffset);
+}
+
+/** Expects journeys to continue at the rate seen so far. While there are none, doubles the time searched. */
+function estimateWindowSeconds(searchedSeconds: number, foundCount: number, journeyCount: number): number {
+  const maxSeconds = Math.max(FIRST_WINDOW_SECONDS, searchedSeconds);
+  if (foundCount === 0) return maxSeconds;
+  const expectedSeconds = Math.ceil((searchedSeconds * (journeyCount - foundCount)) / foundCount);
+  return Math.max(MIN_WINDOW_SECONDS, Math.min(expectedSeconds, 2 * maxSeconds));
 }
 
 /** Makes a page of at most `journeyCount` of the result of `findPageJourneys`. */

@@ -11,8 +11,6 @@ export interface Line {
   runs: Run[];
   arrivals: Int32Array;
   departures: Int32Array;
-  /** The least time that any run takes from each position to the next. */
-  minHopDurations: Int32Array;
 }
 
 export function getArrival(line: Line, runIndex: number, position: number): number {
@@ -21,25 +19,6 @@ export function getArrival(line: Line, runIndex: number, position: number): numb
 
 export function getDeparture(line: Line, runIndex: number, position: number): number {
   return line.departures[runIndex * line.nodes.length + position];
-}
-
-/** Returns the first run below `runLimit` that leaves `position` at or after `time`, or else `runLimit`. */
-export function findFirstRun(line: Line, position: number, time: number, runLimit: number): number {
-  if (runLimit === 0 || getDeparture(line, runLimit - 1, position) < time) return runLimit;
-  let low = 0;
-  let high = runLimit - 1;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (getDeparture(line, middle, position) < time) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-/** `fromTime` is inclusive and `toTime` exclusive. */
-export function hasDepartureBetween(line: Line, position: number, fromTime: number, toTime: number): boolean {
-  const runIndex = findFirstRun(line, position, fromTime, line.runs.length);
-  return runIndex < line.runs.length && getDeparture(line, runIndex, position) < toTime;
 }
 
 export function buildLines(runs: Run[], origin: number): Line[] {
@@ -70,7 +49,6 @@ function createLine(runs: Run[], origin: number): Line {
     runs,
     arrivals: new Int32Array(runs.length * positionCount),
     departures: new Int32Array(runs.length * positionCount),
-    minHopDurations: new Int32Array(positionCount - 1),
   };
   let position = 0;
   for (const calls of sequences) {
@@ -81,16 +59,7 @@ function createLine(runs: Run[], origin: number): Line {
     }
   }
   runs.forEach((run, runIndex) => writeRunTimes(line, run, runIndex * positionCount, origin));
-  for (let hop = 0; hop < positionCount - 1; hop++) line.minHopDurations[hop] = findMinHopDuration(line, hop);
   return line;
-}
-
-function findMinHopDuration(line: Line, position: number): number {
-  let duration = Infinity;
-  for (let runIndex = 0; runIndex < line.runs.length; runIndex++) {
-    duration = Math.min(duration, getArrival(line, runIndex, position + 1) - getDeparture(line, runIndex, position));
-  }
-  return duration;
 }
 
 function writeRunTimes({ arrivals, departures }: Line, run: Run, firstIndex: number, origin: number): void {
@@ -132,7 +101,6 @@ export function reverseLine(line: Line): Line {
     runs: line.runs.toReversed(),
     arrivals: reverseTimes(line.departures),
     departures: reverseTimes(line.arrivals),
-    minHopDurations: line.minHopDurations.toReversed(),
   };
 }
 

@@ -1,28 +1,11 @@
-import { IndexSet } from './index-set.js';
-import { resetLabels, setAlightTime, setDestinationTime, setReadyTime, UNREACHED, type Labels } from './labels.js';
-import { findFirstRun, getArrival, getDeparture, hasDepartureBetween, type Line } from './lines.js';
-import type { LowerBounds } from './lower-bounds.js';
-import type { Network } from './network.js';
+import { resetLabels, UNREACHED, type Labels } from './labels.js';
+import { getArrival, type Line } from './lines.js';
+import { findFirstDeparture } from './network.js';
+import type { Endpoint, SearchSpace } from './search-space.js';
+import { listStartTimes } from './start-times.js';
 import { NO_INDEX } from './timetable.js';
-import type { Transfers } from './transfers.js';
-
-/** A node where a journey can start or end, with the walk between it and the door. */
-export interface Endpoint {
-  node: number;
-  distanceM: number;
-  durationSeconds: number;
-}
-
-export interface SearchSpace {
-  network: Network;
-  transfers: Transfers;
-  origins: Endpoint[];
-  destinations: Endpoint[];
-  maxDurationSeconds: number;
-}
 
 export interface RaptorQuery extends SearchSpace {
-  lowerBounds: LowerBounds;
   /** Network times, like all times in the search. */
   firstStartTime: number;
   lastStartTime: number;
@@ -40,196 +23,157 @@ export interface RunSequence {
   runs: LineRun[];
 }
 
+/** The part of a run that a round rides for the first time. */
+interface Segment extends LineRun {
+  boardingPosition: number;
+  lastPosition: number;
+  /** The index of the segment ridden before, or `NO_INDEX`. */
+  previousSegment: number;
+}
+
 /**
- * Range RAPTOR (Delling, Pajor and Werneck, "Round-Based Public Transit Routing"). Finds every journey that starts in
- * the query's window and that no other beats on start time, arrival time and number of rides, and the best ones that
- * start at or after the window's end.
+ * Range RAPTOR (Delling, Pajor and Werneck, "Round-Based Public Transit Routing"): round `k` finds what `k` rides reach.
+ * Returns every journey that starts in the query's window and that no other beats on start time, arrival time and
+ * number of rides, and the best ones that start at or after the window's end.
  */
 export function findRunSequences(query: RaptorQuery, labels: Labels): RunSequence[] {
-  return new RaptorSearch(query, labels).run();
+  const search = new RaptorSearch(query, labels);
+  // Start times are searched latest first, on the same labels. Whatever a later start reaches, an earlier one reaches
+  // too, so each search explores only what it improves.
+  search.searchFrom(query.lastStartTime, query.origins);
+  for (const [startTime, origins] of listStartTimes(query, query.firstStartTime, query.lastStartTime)) {
+    search.searchFrom(startTime, origins);
+  }
+  return search.sequences;
 }
 
 class RaptorSearch {
-  private readonly queuedLines: IndexSet;
-  private readonly firstQueuedPositions: Int32Array;
-  private readonly sequences: RunSequence[] = [];
+  readonly sequences: RunSequence[] = [];
+  private segments: Segment[] = [];
+  /** The segment that has improved the arrival at the destination in this round, or `NO_INDEX`. */
+  private arrivingSegment = NO_INDEX;
 
   constructor(
     private readonly query: RaptorQuery,
     private readonly labels: Labels,
   ) {
-    this.queuedLines = new IndexSet(query.network.lines.length);
-    this.firstQueuedPositions = new Int32Array(query.network.lines.length);
+    resetLabels(labels);
+    for (const { node, durationSeconds } of query.destinations) labels.egressDurations[node] = durationSeconds;
   }
 
-  /**
-   * Start times are searched latest first, on the same labels. Whatever a later start reaches an earlier one reaches
-   * too, so each search only explores what it improves.
-   */
-  run(): RunSequence[] {
-    const { origins, destinations, lastStartTime } = this.query;
-    resetLabels(this.labels);
-    for (const { node, durationSeconds } of destinations) this.labels.egressDurations[node] = durationSeconds;
+  searchFrom(startTime: number, origins: Endpoint[]): void {
+    const { maxRides, readyNodes, alightedNodes } = this.labels;
+    this.segments = [];
+    this.lowerArrivalLimits(0, startTime + this.query.rules.maxDurationSeconds + 1);
+    for (const { node, durationSeconds } of origins) this.markReady(0, node, startTime + durationSeconds, NO_INDEX);
 
-    this.searchFrom(lastStartTime, origins);
-    for (const [startTime, departingOrigins] of listStartTimes(this.query))
-      this.searchFrom(startTime, departingOrigins);
-    return this.sequences;
-  }
-
-  private searchFrom(startTime: number, origins: Endpoint[]): void {
-    const { rounds, readyNodes, alightedNodes } = this.labels;
-    setDestinationTime(this.labels, 0, startTime + this.query.maxDurationSeconds + 1);
-    for (const { node, durationSeconds } of origins) setReadyTime(this.labels, 0, node, startTime + durationSeconds);
-
-    for (let roundIndex = 1; roundIndex < rounds.length && readyNodes.size > 0; roundIndex++) {
-      this.queueLines(roundIndex);
-      this.scanQueuedLines(roundIndex);
+    for (let round = 1; readyNodes.size > 0; round++) {
+      const firstSegment = this.segments.length;
+      for (let index = 0; index < readyNodes.size; index++) this.boardRuns(round, readyNodes.values[index]);
       readyNodes.clear();
-      this.recordArrival(roundIndex, startTime);
-      if (roundIndex + 1 < rounds.length) this.relaxTransfers(roundIndex);
+
+      for (let segment = firstSegment; segment < this.segments.length; segment++) this.rideSegment(round, segment);
+      this.recordArrival(round, startTime);
+
+      if (round < maxRides) {
+        for (let index = 0; index < alightedNodes.size; index++)
+          this.relaxTransfers(round, alightedNodes.values[index]);
+      }
       alightedNodes.clear();
     }
   }
 
-  /** Queues each line that has a departure which has only now become catchable, with the first position of one. */
-  private queueLines(roundIndex: number): void {
-    const { lines, firstBoardingIndexes, boardingLines, boardingPositions } = this.query.network;
-    const { queuedLines, firstQueuedPositions } = this;
-    const { rounds, readyNodes, previousReadyTimes } = this.labels;
-    for (let index = 0; index < readyNodes.size; index++) {
-      const node = readyNodes.values[index];
-      const fromTime = rounds[roundIndex - 1].readyTimes[node];
-      const toTime = Math.min(previousReadyTimes[node], this.computeBoardingDeadline(roundIndex, node));
-      if (fromTime >= toTime) continue;
-      for (let boarding = firstBoardingIndexes[node]; boarding < firstBoardingIndexes[node + 1]; boarding++) {
-        const lineIndex = boardingLines[boarding];
-        const position = boardingPositions[boarding];
-        if (queuedLines.has(lineIndex) && firstQueuedPositions[lineIndex] <= position) continue;
-        if (!hasDepartureBetween(lines[lineIndex], position, fromTime, toTime)) continue;
-        queuedLines.add(lineIndex);
-        firstQueuedPositions[lineIndex] = position;
+  /** Boards the first catchable run of each line at `node`. */
+  private boardRuns(round: number, node: number): void {
+    const { boardings, firstRunIds } = this.query.network;
+    const { firstDepartures, departures } = boardings;
+    const { readyTimes, readySegments, boardedPositions, arrivalLimits } = this.labels;
+    const readyTime = readyTimes.get(round - 1, node);
+    if (readyTime >= arrivalLimits[round]) return;
+
+    let lastMissedTime = -UNREACHED;
+    for (let boarding = boardings.firstIndexes[node]; boarding < boardings.firstIndexes[node + 1]; boarding++) {
+      const departure = findFirstDeparture(boardings, boarding, readyTime);
+      const runIndex = departure - firstDepartures[boarding];
+      if (runIndex > 0) lastMissedTime = Math.max(lastMissedTime, departures[departure - 1]);
+      if (departure === firstDepartures[boarding + 1] || departures[departure] >= arrivalLimits[round]) continue;
+      const lineIndex = boardings.lineIndexes[boarding];
+      const position = boardings.positions[boarding];
+      if (position < boardedPositions.get(round, firstRunIds[lineIndex] + runIndex)) {
+        this.addSegment(round, lineIndex, runIndex, position, readySegments[node]);
       }
     }
+    // Being ready sooner gains nothing unless it catches a run missed now, so only such a time counts as an improvement.
+    readyTimes.lower(round - 1, node, lastMissedTime + 1);
   }
 
-  /** Boarding at `node` in this round at or after the result cannot improve the arrival for any number of rides. */
-  private computeBoardingDeadline(roundIndex: number, node: number): number {
-    const { lowerBounds } = this.query;
-    const { destinationTimes } = this.labels;
-    let deadline = -UNREACHED;
-    for (
-      let extraRides = 0;
-      extraRides < lowerBounds.length && roundIndex + extraRides < destinationTimes.length;
-      extraRides++
-    ) {
-      deadline = Math.max(deadline, destinationTimes[roundIndex + extraRides] - lowerBounds[extraRides][node]);
+  /** No run overtakes an earlier one of its line, so riding one makes the later ones useless from there on. */
+  private addSegment(
+    round: number,
+    lineIndex: number,
+    runIndex: number,
+    boardingPosition: number,
+    previousSegment: number,
+  ): void {
+    const { lines, firstRunIds } = this.query.network;
+    const { boardedPositions } = this.labels;
+    const line = lines[lineIndex];
+    let runId = firstRunIds[lineIndex] + runIndex;
+    const lastPosition = Math.min(boardedPositions.get(round, runId), line.nodes.length - 1);
+    this.segments.push({ line, runIndex, boardingPosition, lastPosition, previousSegment });
+    for (; runId < firstRunIds[lineIndex + 1] && boardingPosition < boardedPositions.get(round, runId); runId++) {
+      boardedPositions.lower(round, runId, boardingPosition);
     }
-    return deadline;
   }
 
-  private scanQueuedLines(roundIndex: number): void {
-    for (let index = 0; index < this.queuedLines.size; index++)
-      this.scanLine(roundIndex, this.queuedLines.values[index]);
-    this.queuedLines.clear();
-  }
-
-  /** Rides along a line, alighting wherever that improves a node and switching to an earlier run wherever one is caught. */
-  private scanLine(roundIndex: number, lineIndex: number): void {
-    const { rounds, readyNodes, destinationTimes } = this.labels;
-    const round = rounds[roundIndex];
-    const { readyTimes } = rounds[roundIndex - 1];
-    const timeLimit = destinationTimes[roundIndex];
-    const line = this.query.network.lines[lineIndex];
-    let runIndex = line.runs.length;
-    let boardingNode = NO_INDEX;
-
-    for (let position = this.firstQueuedPositions[lineIndex]; position < line.nodes.length; position++) {
+  private rideSegment(round: number, segment: number): void {
+    const { line, runIndex, boardingPosition, lastPosition } = this.segments[segment];
+    const { alightTimes, alightedNodes, alightSegments, egressDurations, arrivalLimits } = this.labels;
+    for (let position = boardingPosition + 1; position <= lastPosition; position++) {
+      const time = getArrival(line, runIndex, position);
+      if (time >= arrivalLimits[round]) return;
       const node = line.nodes[position];
-      if (boardingNode !== NO_INDEX) {
-        const time = getArrival(line, runIndex, position);
-        if (time < timeLimit && time < round.alightTimes[node] && line.canAlight[position]) {
-          setAlightTime(this.labels, roundIndex, node, time);
-          round.rideLines[node] = lineIndex;
-          round.rideRuns[node] = runIndex;
-          round.rideBoardingNodes[node] = boardingNode;
-        }
-      }
-      if (readyNodes.has(node) && line.canBoard[position]) {
-        const earlierRun = findFirstRun(line, position, readyTimes[node], runIndex);
-        if (earlierRun < runIndex) {
-          runIndex = earlierRun;
-          boardingNode = node;
-        }
+      if (time >= alightTimes.get(round, node) || !line.canAlight[position]) continue;
+      alightTimes.lower(round, node, time);
+      alightedNodes.add(node);
+      alightSegments[node] = segment;
+      if (time + egressDurations[node] < arrivalLimits[round]) {
+        this.lowerArrivalLimits(round, time + egressDurations[node]);
+        this.arrivingSegment = segment;
       }
     }
   }
 
-  private recordArrival(roundIndex: number, startTime: number): void {
-    const { rounds, alightedNodes, egressDurations, destinationTimes } = this.labels;
-    let arrivalTime = destinationTimes[roundIndex];
-    let egressNode = NO_INDEX;
-    for (let index = 0; index < alightedNodes.size; index++) {
-      const node = alightedNodes.values[index];
-      const time = rounds[roundIndex].alightTimes[node] + egressDurations[node];
-      if (time >= arrivalTime) continue;
-      arrivalTime = time;
-      egressNode = node;
-    }
-    if (egressNode === NO_INDEX) return;
-    setDestinationTime(this.labels, roundIndex, arrivalTime);
-    this.sequences.push({ startTime, arrivalTime, runs: this.traceRuns(roundIndex, egressNode) });
-  }
-
-  private relaxTransfers(roundIndex: number): void {
-    const { firstIndexes, toNodes, durations } = this.query.transfers;
-    const { rounds, alightedNodes, destinationTimes } = this.labels;
-    const { alightTimes, readyTimes, transferFromNodes } = rounds[roundIndex];
-    const timeLimit = destinationTimes[roundIndex + 1];
-    for (let index = 0; index < alightedNodes.size; index++) {
-      const fromNode = alightedNodes.values[index];
-      for (let transfer = firstIndexes[fromNode]; transfer < firstIndexes[fromNode + 1]; transfer++) {
-        const toNode = toNodes[transfer];
-        const time = alightTimes[fromNode] + durations[transfer];
-        if (time >= readyTimes[toNode] || time >= timeLimit) continue;
-        setReadyTime(this.labels, roundIndex, toNode, time);
-        transferFromNodes[toNode] = fromNode;
-      }
-    }
-  }
-
-  private traceRuns(lastRoundIndex: number, egressNode: number): LineRun[] {
-    const { rounds } = this.labels;
+  private recordArrival(round: number, startTime: number): void {
     const runs: LineRun[] = [];
-    let node = egressNode;
-    for (let roundIndex = lastRoundIndex; roundIndex > 0; roundIndex--) {
-      const round = rounds[roundIndex];
-      runs.unshift({ line: this.query.network.lines[round.rideLines[node]], runIndex: round.rideRuns[node] });
-      node = rounds[roundIndex - 1].transferFromNodes[round.rideBoardingNodes[node]];
+    for (let segment = this.arrivingSegment; segment !== NO_INDEX; segment = this.segments[segment].previousSegment) {
+      runs.unshift(this.segments[segment]);
     }
-    return runs;
+    if (runs.length > 0) this.sequences.push({ startTime, arrivalTime: this.labels.arrivalLimits[round], runs });
+    this.arrivingSegment = NO_INDEX;
   }
-}
 
-/** Returns the times before `lastStartTime` at which setting off just catches a run, latest first, with where it is caught. */
-function listStartTimes({ network, origins, firstStartTime, lastStartTime }: RaptorQuery): [number, Endpoint[]][] {
-  const { lines, firstBoardingIndexes, boardingLines, boardingPositions } = network;
-  const originsByStartTime = new Map<number, Endpoint[]>();
-  for (const origin of origins) {
-    for (
-      let boarding = firstBoardingIndexes[origin.node];
-      boarding < firstBoardingIndexes[origin.node + 1];
-      boarding++
-    ) {
-      const line = lines[boardingLines[boarding]];
-      const position = boardingPositions[boarding];
-      const firstRun = findFirstRun(line, position, firstStartTime + origin.durationSeconds, line.runs.length);
-      for (let runIndex = firstRun; runIndex < line.runs.length; runIndex++) {
-        const startTime = getDeparture(line, runIndex, position) - origin.durationSeconds;
-        if (startTime >= lastStartTime) break;
-        originsByStartTime.set(startTime, [...(originsByStartTime.get(startTime) ?? []), origin]);
-      }
+  private lowerArrivalLimits(round: number, time: number): void {
+    const { arrivalLimits } = this.labels;
+    for (let index = round; index < arrivalLimits.length; index++)
+      arrivalLimits[index] = Math.min(arrivalLimits[index], time);
+  }
+
+  private relaxTransfers(round: number, fromNode: number): void {
+    const { firstIndexes, toNodes, durations } = this.query.transfers;
+    const { alightTimes, alightSegments, arrivalLimits } = this.labels;
+    const alightTime = alightTimes.get(round, fromNode);
+    if (alightTime >= arrivalLimits[round + 1]) return;
+    for (let transfer = firstIndexes[fromNode]; transfer < firstIndexes[fromNode + 1]; transfer++) {
+      this.markReady(round, toNodes[transfer], alightTime + durations[transfer], alightSegments[fromNode]);
     }
   }
-  return [...originsByStartTime].sort(([a], [b]) => b - a);
+
+  private markReady(round: number, node: number, time: number, previousSegment: number): void {
+    const { readyTimes, readyNodes, readySegments } = this.labels;
+    if (time >= readyTimes.get(round, node)) return;
+    readyTimes.lower(round, node, time);
+    readyNodes.add(node);
+    readySegments[node] = previousSegment;
+  }
 }

@@ -1,6 +1,7 @@
 import { getArrival, getDeparture } from './lines.js';
-import type { Endpoint, LineRun, RunSequence, SearchSpace } from './raptor.js';
+import type { LineRun, RunSequence } from './raptor.js';
 import { computeWalkSeconds, WALK_RELUCTANCE, type Mobility } from './routing-rules.js';
+import type { Endpoint, SearchSpace } from './search-space.js';
 
 /** How much earlier a journey may start, or later it may end, in order to walk less. */
 export const MAX_SHIFT_SECONDS = 10 * 60;

@@ -1,4 +1,5 @@
 import { computeDistanceM } from '../../geo/index.js';
+import { computeFirstIndexes } from './network.js';
 import { computeWalkSeconds } from './routing-rules.js';
 import type { Footpaths, Mobility, RoutingRules, SearchDirection } from './routing-rules.js';
 import { listRuleStops, type StopNode, type StopNodes } from './stop-nodes.js';
@@ -116,10 +117,8 @@ function matchesNodes(rule: TransferRule, from: StopNode, to: StopNode): boolean
 
 function packTransfers(transfersByNode: Transfer[][]): Transfers {
   const transfers = transfersByNode.flat();
-  const firstIndexes = new Int32Array(transfersByNode.length + 1);
-  transfersByNode.forEach(({ length }, node) => (firstIndexes[node + 1] = firstIndexes[node] + length));
   return {
-    firstIndexes,
+    firstIndexes: computeFirstIndexes(transfersByNode.map(({ length }) => length)),
     toNodes: new Int32Array(transfers.map((transfer) => transfer.toNode)),
     durations: new Int32Array(transfers.map((transfer) => transfer.durationSeconds)),
     distancesM: new Int32Array(transfers.map((transfer) => transfer.distanceM)),

@@ -5,12 +5,12 @@ import { buildCallSequences, type CallSequence } from './call-sequences.js';
 import { buildJourney, type Journey } from './journey.js';
 import { createLabels, type Labels } from './labels.js';
 import type { LiveUpdates } from './live-updates.js';
-import { computeLowerBounds, createZeroBounds, type LowerBounds } from './lower-bounds.js';
 import { buildNetwork, toNetworkTime, type Network } from './network.js';
-import { findRunSequences, type Endpoint, type RunSequence, type SearchSpace } from './raptor.js';
+import { findRunSequences, type RunSequence } from './raptor.js';
 import { computeWalkSeconds, DEFAULT_ROUTING_RULES } from './routing-rules.js';
 import type { Footpaths, Mobility, RoutingRules, SearchDirection, StopWalk } from './routing-rules.js';
 import { listRuns } from './runs.js';
+import type { Endpoint, SearchSpace } from './search-space.js';
 import { chooseStops } from './stop-choice.js';
 import { buildStopNodes, type StopNodes } from './stop-nodes.js';
 import type { Timetable } from './timetable.js';
@@ -43,7 +43,7 @@ const NEAR_STOP_MARGIN_M = 300;
 export class TransitRouter {
   private readonly stopNodes: StopNodes;
   private readonly callSequences: CallSequence[];
-  private readonly labels: Labels;
+  private labels: Labels;
   private readonly transfersByKey = new Map<string, Transfers>();
   private readonly networks = new LRUCache<string, { network: Network; liveUpdates: LiveUpdates }>({
     max: MAX_CACHED_NETWORKS,
@@ -56,49 +56,30 @@ export class TransitRouter {
   ) {
     this.stopNodes = buildStopNodes(timetable);
     this.callSequences = buildCallSequences(timetable, this.stopNodes);
-    this.labels = createLabels(this.stopNodes.nodes.length, rules.maxChanges + 1);
+    this.labels = createLabels(this.stopNodes.nodes.length, 0, rules.maxChanges + 1);
   }
 
   /** Returns the earliest arrival, or the latest departure, for each number of changes that improves on fewer. */
   findJourneys(query: TransitQuery): Journey[] {
     const space = this.getSearchSpace(query, getUtcDayStart(query.time));
     const startTime = toNetworkTime(space.network, query.time);
-    const raptorQuery = {
-      ...space,
-      lowerBounds: createZeroBounds(this.stopNodes.nodes.length),
-      firstStartTime: startTime,
-      lastStartTime: startTime,
-    };
+    const raptorQuery = { ...space, firstStartTime: startTime, lastStartTime: startTime };
     return findRunSequences(raptorQuery, this.labels).map((sequence) => this.completeJourney(query, space, sequence));
   }
 
   /**
-   * Returns a function that finds the journeys of a window that are best on departure, arrival and changes, and the
-   * best ones just beyond the window in the direction of the search.
+   * Returns the journeys in `window` that are best on departure, arrival and changes, and the best ones just beyond it
+   * in the direction of the search.
    */
-  createWindowSearch(query: TransitQuery): (window: TimeWindow) => Journey[] {
-    const spacesByDay = new Map<number, SearchSpace & { lowerBounds: LowerBounds }>();
-    const createBoundedSpace = (dayStart: number) => {
-      const space = this.getSearchSpace(query, dayStart);
-      return {
-        ...space,
-        lowerBounds: computeLowerBounds(space.network, space.transfers, space.destinations, this.rules.maxChanges + 1),
-      };
-    };
-
-    return (window) =>
-      splitAtUtcMidnight(window).flatMap(({ fromTime, toTime }) => {
-        const dayStart = getUtcDayStart(fromTime);
-        const space = getOrInsert(spacesByDay, dayStart, () => createBoundedSpace(dayStart));
-        const [firstStartTime, lastStartTime] = [fromTime, toTime]
-          .map((time) => toNetworkTime(space.network, time))
-          .sort((a, b) => a - b);
-        return listEndpointVariants(space)
-          .flatMap((endpoints) =>
-            findRunSequences({ ...space, ...endpoints, firstStartTime, lastStartTime }, this.labels),
-          )
-          .map((sequence) => this.completeJourney(query, space, sequence));
-      });
+  findWindowJourneys(query: TransitQuery, window: TimeWindow): Journey[] {
+    return splitAtUtcMidnight(window).flatMap(({ fromTime, toTime }) => {
+      const space = this.getSearchSpace(query, getUtcDayStart(fromTime));
+      const times = [fromTime, toTime].map((time) => toNetworkTime(space.network, time));
+      const startTimes = { firstStartTime: Math.min(...times), lastStartTime: Math.max(...times) };
+      return listEndpointVariants(space)
+        .flatMap((endpoints) => findRunSequences({ ...space, ...endpoints, ...startTimes }, this.labels))
+        .map((sequence) => this.completeJourney(query, space, sequence));
+    });
   }
 
   private completeJourney({ time, mobility }: TransitQuery, space: SearchSpace, sequence: RunSequence): Journey {
@@ -111,13 +92,12 @@ export class TransitRouter {
   private getSearchSpace(query: TransitQuery, dayStart: number): SearchSpace {
     const endpoints = [query.accessWalks, query.egressWalks].map((walks) => this.listEndpoints(walks, query.mobility));
     const [origins, destinations] = query.direction === 'forward' ? endpoints : endpoints.reverse();
-    const { maxDurationSeconds } = this.rules;
     return {
       network: this.getNetwork(query, dayStart),
       transfers: this.getTransfers(query),
       origins,
       destinations,
-      maxDurationSeconds,
+      rules: this.rules,
     };
   }
 
@@ -151,6 +131,8 @@ export class TransitRouter {
     const toTime = fromTime + SECONDS_PER_DAY + maxDurationSeconds;
     const runs = listRuns({ timetable, callSequences, liveUpdates, isStepFree, fromTime, toTime });
     const network = buildNetwork(runs, this.stopNodes.nodes.length, origin, direction);
+    if (runs.length > this.labels.runCount)
+      this.labels = createLabels(this.stopNodes.nodes.length, runs.length, this.labels.maxRides);
     this.networks.set(key, { network, liveUpdates });
     return network;
   }
