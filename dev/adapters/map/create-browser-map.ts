@@ -52,7 +52,8 @@ export function createBrowserMap(container: HTMLElement, options: BrowserMapOpti
     const layers = createOverlayLayers(colorScheme);
     for (const sourceId of OVERLAY_SOURCE_IDS) {
       map.addSource(sourceId, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
-      for (const layer of layers[sourceId]) map.addLayer(layer as LayerSpecification, getAnchorLayerId(sourceId));
+      for (const layer of layers[sourceId])
+        map.addLayer(layer as LayerSpecification, getAnchorLayerId(sourceId, layer));
     }
     onReady(map);
   });

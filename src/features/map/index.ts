@@ -1,2 +1,3 @@
-export const MapScreen = () => null;
-export const StopPickerScreen = () => null;
+export { MapScreen } from './MapScreen';
+export { StopPickerScreen } from './StopPickerScreen';
+export { useStopPicker } from './useStopPicker';

@@ -4,7 +4,7 @@ import { fakeRegionBundle } from '@test/fakes/fake-region-bundle';
 import { OVERLAY_SOURCE_IDS } from '@/shared/map/overlay-sources';
 import { PIN_COLOR_TOKENS } from '@/shared/map/pin-appearance';
 import { PIN_IMAGES } from '@/shared/map/pin-images';
-import { createBaseStyle } from '@/shared/map/style/base-style';
+import { createBaseStyle, getAnchorLayerId } from '@/shared/map/style/base-style';
 import { createOverlayLayers } from '@/shared/map/style/overlay-layers';
 
 describe.each(['light', 'dark'] as const)('the %s style', (colorScheme) => {
@@ -24,6 +24,13 @@ describe.each(['light', 'dark'] as const)('the %s style', (colorScheme) => {
     );
 
     expect(fontStacks.filter((stack) => !/\["(jost|cormorant)-\w+"\]/.test(stack))).toEqual([]);
+  });
+
+  test('has the anchor that each overlay layer waits for', () => {
+    const overlayLayers = createOverlayLayers(colorScheme);
+    const anchorIds = OVERLAY_SOURCE_IDS.flatMap((id) => overlayLayers[id].map((layer) => getAnchorLayerId(id, layer)));
+
+    expect(baseStyle.layers.map(({ id }) => id)).toEqual(expect.arrayContaining(anchorIds));
   });
 
   test('refers to no network address', () => {

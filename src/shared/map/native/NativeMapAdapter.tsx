@@ -103,7 +103,7 @@ function OverlaySource({ id, data, layers, onPress }: OverlaySourceProps) {
   // GeoJSONSource serialises an object on every render, and each Layer converts its style.
   const json = useMemo(() => JSON.stringify(data), [data]);
   const children = useMemo(
-    () => layers.map((layer) => <Layer key={layer.id} {...layer} beforeId={getAnchorLayerId(id)} />),
+    () => layers.map((layer) => <Layer key={layer.id} {...layer} beforeId={getAnchorLayerId(id, layer)} />),
     [id, layers],
   );
   return (

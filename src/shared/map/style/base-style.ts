@@ -21,6 +21,7 @@ export function createBaseStyle(region: RegionBundle, colorScheme: ColorScheme):
       ...createTransportLayers(colors, 'ground'),
       ...createCoastLayers(colors),
       ...createTransportLayers(colors, 'bridge'),
+      createAnchorLayer('dots'),
       createAnchorLayer('lines'),
       ...createLineLabelLayers(colors),
       ...createPointLabelLayers(colors),
@@ -36,10 +37,11 @@ export function createBaseStyle(region: RegionBundle, colorScheme: ColorScheme):
  * The layers of an overlay source are inserted before its anchor. That fixes the drawing order, whichever order the
  * native view adds its sources in.
  */
-export function getAnchorLayerId(sourceId: OverlaySourceId): string {
-  return `${sourceId}-anchor`;
+export function getAnchorLayerId(sourceId: OverlaySourceId, layer: LayerSpecification): string {
+  // Dots take no part in label collisions, so they lie under the labels.
+  return sourceId === 'pins' && layer.type === 'circle' ? 'dots-anchor' : `${sourceId}-anchor`;
 }
 
-function createAnchorLayer(sourceId: OverlaySourceId): LayerSpecification {
-  return { id: getAnchorLayerId(sourceId), type: 'background', layout: { visibility: 'none' } };
+function createAnchorLayer(name: OverlaySourceId | 'dots'): LayerSpecification {
+  return { id: `${name}-anchor`, type: 'background', layout: { visibility: 'none' } };
 }

@@ -24,7 +24,7 @@ export function createPinLayers(colorScheme: ColorScheme): LayerSpecification[] 
       'circle-color': colors[PIN_COLOR_TOKENS[kind]],
       'circle-radius': interpolateByZoom(radii),
       'circle-stroke-color': colors.surface,
-      'circle-stroke-width': interpolateByZoom({ 11.5: 0.4, 14: 1.2 }),
+      'circle-stroke-width': interpolateByZoom({ 12: 0, 14: 1.2 }),
     },
   });
   const createPinLayer = (
@@ -49,7 +49,7 @@ export function createPinLayers(colorScheme: ColorScheme): LayerSpecification[] 
   const busIconSize = growIcon(BUS_PIN_MIN_ZOOM, 0.85, BUS_DETAIL_MIN_ZOOM);
 
   return [
-    { ...createDotLayer('bus', { 11.5: 1.1, 13: 2.2, 15: 3.4 }), minzoom: 11.5, maxzoom: BUS_DETAIL_MIN_ZOOM },
+    { ...createDotLayer('bus', { 11.5: 0.5, 13: 2.2, 15: 3.4 }), minzoom: 11.5, maxzoom: BUS_DETAIL_MIN_ZOOM },
     createDotLayer('car', { 9: 2, 13: 4.5 }),
     {
       ...createOverlayLabelLayer('bus-label', 'pins', colorScheme, colors.accent, 1.7),

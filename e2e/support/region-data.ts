@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+
+import type { Schema } from '@/shared/api/types';
+
+import { API_URL } from './environment';
+
+/** Returns the stop of `type` that the most routes serve. */
+export async function findBusiestStop(page: Page, type: Schema<'Stop'>['type']) {
+  const { stops }: Schema<'StopList'> = await (await page.request.get(`${API_URL}/stops`)).json();
+  const [stop] = stops
+    .filter((candidate) => candidate.type === type)
+    .sort((a, b) => b.routeIds.length - a.routeIds.length);
+  if (!stop) throw new Error(`The region has no stop of type "${type}"`);
+  return stop;
+}
+
+export async function fetchCarClub(page: Page): Promise<Schema<'CarClub'>> {
+  return (await page.request.get(`${API_URL}/carclub`)).json();
+}

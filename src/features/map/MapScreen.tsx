@@ -1,0 +1,141 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { VehicleSheet } from '@/features/car-club';
+import { openTab, useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import type { Coordinate } from '@/shared/geo/coordinate';
+import { useUserLocation } from '@/shared/location/useUserLocation';
+import { LocateButton } from '@/shared/map/LocateButton';
+import type { MapCamera } from '@/shared/map/map-types';
+import { MapButton } from '@/shared/map/MapButton';
+import { MapView, type MapViewHandle } from '@/shared/map/MapView';
+import { useRegion } from '@/shared/platform/PlatformProvider';
+import { Button, overlayStyles } from '@/shared/ui';
+
+import { DestinationBar } from './DestinationBar';
+import { LayerChips } from './LayerChips';
+import { MapStatusBanner } from './MapStatusBanner';
+import { formatEyebrow } from './pin-presentation';
+import { PinListSheet } from './PinListSheet';
+import { StopSheet } from './StopSheet';
+import { useLivePosition } from './useLivePosition';
+import { useMapContent } from './useMapContent';
+
+const LOCATED_ZOOM = 14.8;
+/** A bus stop needs the closest view, to tell it from the stop across the road. */
+const SELECTED_ZOOMS = { bus: 16.5, station: 15, parkride: 15, car: 16 };
+/** The search field and the layer chips. */
+const HEADER_HEIGHT = 116;
+
+export function MapScreen({ route }: ScreenProps<'Map'>) {
+  const navigation = useAppNavigation();
+  const region = useRegion();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const content = useMapContent(route.params?.stopId);
+  const { selectedStop, selectedVehicle, selectedPin } = content;
+  const { position: firstPosition } = useUserLocation();
+  const position = useLivePosition(firstPosition);
+
+  const mapRef = useRef<MapViewHandle>(null);
+  const centerRef = useRef(region.center);
+  const [listCenter, setListCenter] = useState<Coordinate>();
+  const [sheetHeight, setSheetHeight] = useState(0.7 * window.height);
+  // The map opens on the traveller, but never moves to a late fix once it is in use.
+  const [hasInteracted, setHasInteracted] = useState(false);
+  if (selectedPin && !hasInteracted) setHasInteracted(true);
+
+  let camera: MapCamera | undefined;
+  if (selectedPin) camera = { center: selectedPin, minZoom: SELECTED_ZOOMS[selectedPin.kind] };
+  else if (firstPosition && !hasInteracted) camera = { center: firstPosition, zoom: LOCATED_ZOOM };
+
+  function centerOnPosition(center: Coordinate) {
+    setHasInteracted(true);
+    mapRef.current?.moveCamera({ center, minZoom: LOCATED_ZOOM });
+  }
+
+  function selectListedPin(pinId: string) {
+    setListCenter(undefined);
+    content.selectPin(pinId);
+  }
+
+  const sheetProps = { onClose: content.clearSelection, onHeightChange: setSheetHeight };
+  return (
+    <View className="flex-1">
+      <MapView
+        ref={mapRef}
+        accessibilityLabel={`Map of ${region.name}`}
+        pins={content.pins}
+        selectedPinId={selectedPin?.id}
+        userPosition={position}
+        camera={camera}
+        padding={
+          selectedPin ? { top: insets.top, bottom: sheetHeight - tabBarHeight } : { top: insets.top + HEADER_HEIGHT }
+        }
+        controls={
+          !selectedPin && (
+            <>
+              <MapButton icon="list" label="List what is on the map" onPress={() => setListCenter(centerRef.current)} />
+              <LocateButton onLocate={centerOnPosition} />
+            </>
+          )
+        }
+        onPinPress={content.selectPin}
+        onPress={content.clearSelection}
+        onUserPan={() => setHasInteracted(true)}
+        onCenterChange={(center) => (centerRef.current = center)}
+      />
+      {!selectedPin && (
+        <View
+          className="absolute inset-0 justify-between pb-7"
+          style={[overlayStyles.passThrough, { paddingTop: insets.top + 12 }]}
+        >
+          <View className="gap-1" style={overlayStyles.passThrough}>
+            <DestinationBar />
+            <LayerChips hiddenKinds={content.hiddenKinds} onToggle={content.toggleLayer} />
+            <MapStatusBanner isCarLayerShown={!content.hiddenKinds.includes('car')} />
+          </View>
+          <Button
+            label="Nearby buses"
+            icon="time-outline"
+            isFloating
+            className="ml-4 mr-20 self-start"
+            onPress={() => navigation.navigate('Nearby')}
+          />
+        </View>
+      )}
+
+      {selectedStop && (
+        <StopSheet
+          stop={selectedStop}
+          eyebrow={formatEyebrow(selectedStop.type, selectedStop, position)}
+          {...sheetProps}
+        />
+      )}
+      {selectedVehicle && (
+        <VehicleSheet
+          vehicle={selectedVehicle}
+          bookingUrl={content.bookingUrl}
+          eyebrow={formatEyebrow('car', selectedVehicle, position)}
+          onPlanTo={() =>
+            openTab(navigation, 'Plan', {
+              to: { label: selectedVehicle.bayName, lat: selectedVehicle.lat, lon: selectedVehicle.lon },
+            })
+          }
+          {...sheetProps}
+        />
+      )}
+      {listCenter && (
+        <PinListSheet
+          pins={content.pins}
+          center={listCenter}
+          onSelect={selectListedPin}
+          onClose={() => setListCenter(undefined)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+
+import type { Schema } from '@/shared/api/types';
+import { RouteBadge } from '@/shared/ui';
+
+/** The numbered routes that serve a stop. Routes of different operators that share a number get one badge. */
+export function StopRoutes({ routes }: { routes: Schema<'RouteSummary'>[] }) {
+  const numberedRoutes = routes.filter(
+    ({ number }, index) => number && routes.findIndex((route) => route.number === number) === index,
+  );
+  if (numberedRoutes.length === 0) return null;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`Routes: ${numberedRoutes.map(({ number }) => number).join(', ')}`}
+      className="flex-row flex-wrap gap-1.5"
+    >
+      {numberedRoutes.map(({ id, number, color }) => (
+        <RouteBadge key={id} number={number} color={color} />
+      ))}
+    </View>
+  );
+}
