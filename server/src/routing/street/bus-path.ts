@@ -18,10 +18,10 @@ const MIN_SPEED_METRES_PER_SECOND = 4;
 export function findBusPath(graph: StreetGraph, from: Coordinate, to: Coordinate): LatLon[] | undefined {
   const table = graph.costTables.bus;
   const getSnapCost = (snap: Snap) => snap.distanceM * SNAP_SECONDS_PER_METRE;
-  const origins = findSnaps(graph, table, from, MAX_STOP_DISTANCE_M).flatMap((snap) =>
+  const origins = findSnaps(graph, from, MAX_STOP_DISTANCE_M).flatMap((snap) =>
     listOrigins(graph, table, snap, getSnapCost(snap)),
   );
-  const destinations = findSnaps(graph, table, to, MAX_STOP_DISTANCE_M).flatMap((snap) =>
+  const destinations = findSnaps(graph, to, MAX_STOP_DISTANCE_M).flatMap((snap) =>
     listDestinations(graph, table, snap, getSnapCost(snap)),
   );
   if (origins.length === 0 || destinations.length === 0) return undefined;

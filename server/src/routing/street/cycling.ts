@@ -2,8 +2,8 @@ import type { Coordinate } from '../../geo/coordinate.js';
 import type { ArcSpan } from './arc-search.js';
 import { type ElevationSummary, summarizeElevation } from './elevation-profile.js';
 import { getLineLengthM, getSpanLengthM, traceRouteLine } from './route-line.js';
-import { findNearestSnap, type Snap } from './snapping.js';
-import { type CycleProfile, findTurn, getArcWay, type StreetGraph } from './street-graph.js';
+import { findNearestSnap, findConnectedSnaps, type Snap } from './snapping.js';
+import { type CycleProfile, findTurn, getArcWay, getForwardArc, type StreetGraph } from './street-graph.js';
 import { buildStreetPath, findSnappedRoute, MAX_SNAP_DISTANCE_M, type StreetPath } from './street-path.js';
 
 /** The three parts add up to the distance of the route. */
@@ -26,6 +26,9 @@ export type CyclePlan = { routes: CycleRoute[] } | { failure: 'fromOffStreet' | 
 /** The pace between a point and the street nearest to it. */
 const OFF_STREET_METRES_PER_SECOND = 1.2;
 
+/** A ride starts on the road, not on the pavement beside it. */
+const PAVEMENT_TO_ROAD_M = 15;
+
 /** Plans a route for each of `profiles`, in that order, and merges those that are the same. */
 export function planCycleRoutes(
   graph: StreetGraph,
@@ -33,10 +36,9 @@ export function planCycleRoutes(
   to: Coordinate,
   profiles: readonly CycleProfile[],
 ): CyclePlan {
-  // The profiles differ in their costs and not in what they permit, so they share the snaps.
-  const origin = findNearestSnap(graph, graph.costTables.quickest, from, MAX_SNAP_DISTANCE_M);
+  const origin = findCycleSnap(graph, from);
   if (!origin) return { failure: 'fromOffStreet' };
-  const destination = findNearestSnap(graph, graph.costTables.quickest, to, MAX_SNAP_DISTANCE_M);
+  const destination = findCycleSnap(graph, to);
   if (!destination) return { failure: 'toOffStreet' };
 
   const choices: RouteChoice[] = [];
@@ -48,6 +50,15 @@ export function planCycleRoutes(
     else choices.push({ profiles: [profile], spans: route.spans });
   }
   return { routes: choices.map((choice) => describeRoute(graph, choice, { from, to }, [origin, destination])) };
+}
+
+/** The profiles differ in their costs and not in what they permit, so one snap serves them all. */
+function findCycleSnap(graph: StreetGraph, coordinate: Coordinate): Snap | undefined {
+  const table = graph.costTables.quickest;
+  const isRidden = ({ edge }: Snap) => !getArcWay(graph, getForwardArc(edge)).isPushed;
+  const nearest = findNearestSnap(graph, table, coordinate, MAX_SNAP_DISTANCE_M);
+  if (!nearest || isRidden(nearest)) return nearest;
+  return findConnectedSnaps(graph, table, coordinate, nearest.distanceM + PAVEMENT_TO_ROAD_M).find(isRidden) ?? nearest;
 }
 
 interface RouteChoice {

@@ -7,6 +7,7 @@ import { type ArcPosition, getArcSearch } from './arc-search.js';
 import {
   type Costs,
   type CostTable,
+  findTurn,
   getArcCount,
   getEdge,
   getReverseArc,
@@ -14,7 +15,7 @@ import {
   type TurnTable,
 } from './street-graph.js';
 
-const LANDMARK_COUNT = 8;
+const LANDMARK_COUNT = 12;
 const POTENTIAL_COUNT = 2 * LANDMARK_COUNT;
 
 /** Chooses each landmark as the arc that is farthest from the earlier ones. */
@@ -26,11 +27,12 @@ export function computeLandmarkPotentials(turns: TurnTable, table: CostTable): F
   );
   if (candidateArcs.length === 0) return potentials;
 
-  const reversedCosts = reverseCosts(turns, table);
-  let separations = computeEntryCosts(turns, table, candidateArcs[0]);
+  const costs = removeUTurnCosts(turns, table);
+  const reversedCosts = reverseCosts(turns, costs);
+  let separations = computeEntryCosts(turns, costs, candidateArcs[0]);
   for (let landmarkIndex = 0; landmarkIndex < LANDMARK_COUNT; landmarkIndex++) {
     const landmarkArc = findFarthestArc(candidateArcs, separations);
-    const costsFrom = computeEntryCosts(turns, table, landmarkArc);
+    const costsFrom = computeEntryCosts(turns, costs, landmarkArc);
     const costsTo = computeEntryCosts(turns, reversedCosts, getReverseArc(landmarkArc));
     for (let arc = 0; arc < arcCount; arc++) {
       const offset = arc * POTENTIAL_COUNT + 2 * landmarkIndex;
@@ -41,6 +43,19 @@ export function computeLandmarkPotentials(turns: TurnTable, table: CostTable): F
     separations = landmarkIndex === 0 ? costsFrom : separations.map((cost, arc) => Math.min(cost, costsFrom[arc]));
   }
   return potentials;
+}
+
+/**
+ * A destination may be reached from either direction, and an estimate must suit the worse one. Free
+ * U-turns keep the two close, and bounds from lower costs are still lower bounds.
+ */
+function removeUTurnCosts(turns: TurnTable, { arcCosts, turnCosts }: Costs): Costs {
+  const freeTurnCosts = turnCosts.slice();
+  for (let arc = 0; arc < arcCosts.length; arc++) {
+    const reverseArc = getReverseArc(arc);
+    if (arcCosts[reverseArc] < Infinity) freeTurnCosts[findTurn(turns, arc, reverseArc)] = 0;
+  }
+  return { arcCosts, turnCosts: freeTurnCosts };
 }
 
 function computeEntryCosts(turns: TurnTable, costs: Costs, landmarkArc: number): Float32Array {

@@ -49,13 +49,22 @@ export function findNearestSnap(
   maxDistanceM: number,
 ): Snap | undefined {
   return (
-    findSnaps(graph, table, coordinate, Math.min(FIRST_SEARCH_RADIUS_M, maxDistanceM)).at(0) ??
-    findSnaps(graph, table, coordinate, maxDistanceM).at(0)
+    findConnectedSnaps(graph, table, coordinate, Math.min(FIRST_SEARCH_RADIUS_M, maxDistanceM)).at(0) ??
+    findConnectedSnaps(graph, table, coordinate, maxDistanceM).at(0)
   );
 }
 
-/** One snap for each connected edge within `radiusM`, nearest first. */
-export function findSnaps(graph: StreetGraph, table: CostTable, coordinate: Coordinate, radiusM: number): Snap[] {
+export function findConnectedSnaps(
+  graph: StreetGraph,
+  table: CostTable,
+  coordinate: Coordinate,
+  radiusM: number,
+): Snap[] {
+  return findSnaps(graph, coordinate, radiusM).filter(({ edge }) => table.connectedEdges[edge]);
+}
+
+/** One snap for each edge within `radiusM`, nearest first. */
+export function findSnaps(graph: StreetGraph, coordinate: Coordinate, radiusM: number): Snap[] {
   if (!graph.segmentIndex) return [];
   const { data, startPoints } = graph.segmentIndex;
   const tree = treesByData.get(data) ?? Flatbush.from(data);
@@ -68,9 +77,7 @@ export function findSnaps(graph: StreetGraph, table: CostTable, coordinate: Coor
 
   const snapsByEdge = new Map<number, Snap>();
   for (const segment of tree.search(lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius)) {
-    const point = startPoints[segment];
-    if (!table.connectedEdges[graph.pointEdges[point]]) continue;
-    const snap = projectOntoSegment(graph, point, coordinate, metresPerLonDegree);
+    const snap = projectOntoSegment(graph, startPoints[segment], coordinate, metresPerLonDegree);
     if (snap.distanceM <= (snapsByEdge.get(snap.edge)?.distanceM ?? radiusM)) snapsByEdge.set(snap.edge, snap);
   }
   return [...snapsByEdge.values()].sort((first, second) => first.distanceM - second.distanceM);

@@ -30,6 +30,15 @@ test('a bus keeps to its own carriageway when the stops are nearer the other one
   expect(findBusNodes(map, [800, -8], [1200, -8])).toBe('M');
 });
 
+test('a bus follows a one-way road that leaves the extract', () => {
+  const map = buildStreetMap({
+    nodes: { A: [0, 0], B: [1000, 0], C: [1000, 400] },
+    ways: { AB: 'highway=primary', BC: 'highway=primary, oneway=yes' },
+  });
+
+  expect(findBusNodes(map, 'A', [1005, 300])).toBe('AB');
+});
+
 test('an implausible detour gives no path', () => {
   expect(findBusNodes(buildShortcut('highway=footway', { detourM: 4000 }), 'A', 'B')).toBeUndefined();
 });

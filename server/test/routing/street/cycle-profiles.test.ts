@@ -28,6 +28,15 @@ describe('route choice', () => {
     expect([map.cycle('A', 'B')?.nodes, map.cycle('A', 'B', 'quietest')?.nodes]).toEqual(['AB', 'ACB']);
   });
 
+  test('a ride from a pavement starts on the road beside it', () => {
+    const map = buildStreetMap({
+      nodes: { A: [0, 0], B: [1000, 0], P: [0, 8], Q: [1000, 8] },
+      ways: { AB: 'highway=residential', APQB: 'highway=footway' },
+    });
+
+    expect(map.cycle([400, 10], [600, 10])).toMatchObject({ distanceM: 220, pushingM: 0 });
+  });
+
   test('Quickest goes round a muddy track', () => {
     expect(buildShortcut('highway=track, surface=mud').cycle('A', 'B')?.nodes).toBe('ACDB');
   });
