@@ -166,3 +166,8 @@ html.large-text .text-figure {
 .frame-controls a {
   text-decoration: underline;
 }
+
+/* Tailwind's reset would override the colour that react-native-web sets from `placeholderTextColor`. */
+#root ::placeholder {
+  color: var(--placeholderTextColor);
+}

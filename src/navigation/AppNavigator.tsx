@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import type { ScreenParams, TabParams, TabRootParams } from './routes';
@@ -11,12 +11,18 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 // Screens draw their own headers.
 const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTION_OVERRIDES: Partial<Record<keyof ScreenParams, NativeStackNavigationOptions>> = {
+  // To the traveller, List and Map are two views of one screen.
+  ResultsMap: { animation: 'fade' },
+};
 const TAB_NAMES = Object.keys(TAB_ROOT_SCREENS) as (keyof TabRootParams)[];
 
 function renderScreens(screens: Partial<ScreenTable<keyof ScreenParams>>) {
   // ScreenTable has already checked each component against its own parameters.
   const entries = Object.entries(screens) as [keyof ScreenParams, ComponentType][];
-  return entries.map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />);
+  return entries.map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} options={SCREEN_OPTION_OVERRIDES[name]} />
+  ));
 }
 
 function TabStack({ rootName }: { rootName: keyof TabRootParams }) {

@@ -27,7 +27,12 @@ export function JourneyMap({ request, option, options, padding, camera, onOption
     const alternativeLines = (options ?? [])
       .filter(({ id }) => id !== option?.id)
       .flatMap((alternative) =>
-        buildJourneyOverlay(alternative, colors).lines.map((line) => ({ ...line, id: alternative.id, isDimmed: true })),
+        buildJourneyOverlay(alternative, colors).lines.map((line) => ({
+          ...line,
+          id: alternative.id,
+          color: colors.outline,
+          isDimmed: true,
+        })),
       );
     return { ...overlay, lines: [...alternativeLines, ...overlay.lines] };
   }, [request, option, options, colors]);

@@ -1,33 +1,8 @@
-import type { Schema } from '@/shared/api/types';
 import { joinSpokenParts } from '@/shared/text/join-parts';
 import type { RouteAppearance } from '@/shared/theme/route-color';
 import { getEpochMs, MINUTE_MS, type Instant } from '@/shared/time/london-time';
-import type { IconName } from '@/shared/ui';
 
 import type { Leg } from './types';
-
-const MANEUVER_ICONS: Record<Schema<'Maneuver'>, IconName> = {
-  depart: 'navigate-outline',
-  straight: 'arrow-up',
-  slightLeft: 'arrow-undo-outline',
-  left: 'arrow-undo',
-  sharpLeft: 'arrow-undo',
-  slightRight: 'arrow-redo-outline',
-  right: 'arrow-redo',
-  sharpRight: 'arrow-redo',
-  uTurn: 'return-down-back',
-  roundabout: 'refresh',
-  dismount: 'walk',
-  remount: 'bicycle',
-  arrive: 'flag',
-  board: 'enter-outline',
-  stayAboard: 'repeat',
-  alight: 'exit-outline',
-};
-
-export function getManeuverIcon(maneuver: Schema<'Maneuver'>): IconName {
-  return MANEUVER_ICONS[maneuver];
-}
 
 export function isRide(leg: Leg): boolean {
   return leg.mode === 'bus' || leg.mode === 'train';
@@ -50,10 +25,6 @@ export function formatRideName(leg: Leg): string {
 /** "Market Square, Stand C". */
 export function formatLegOrigin(leg: Leg): string {
   return joinSpokenParts(leg.fromName, leg.fromStopLabel);
-}
-
-export function formatLegDestination(leg: Leg): string {
-  return joinSpokenParts(leg.toName, leg.toStopLabel);
 }
 
 /** The difference between two times as they are displayed, each rounded down to the minute. */

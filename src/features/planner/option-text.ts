@@ -8,12 +8,14 @@ import {
   formatSpokenDuration,
   formatTime,
 } from '@/shared/time/format-time';
-import { getEpochMs, getLondonDate, MINUTE_MS } from '@/shared/time/london-time';
+import { getEpochMs, getLondonDate, HOUR_MS, MINUTE_MS } from '@/shared/time/london-time';
 
 import { formatRideName, formatVehicleName, getLegMinutes, isRide } from './legs';
 import type { JourneyOption, JourneyRequest, Leg } from './types';
 
 const MAX_COUNTDOWN_MINUTES = 59;
+/** A shorter wait across midnight is an ordinary wait, not the end of the day's service. */
+const MIN_SERVICE_GAP_MS = 2 * HOUR_MS;
 
 export const UNCONFIRMED_ACCESS_TEXT = 'Step-free access is unconfirmed';
 
@@ -99,14 +101,19 @@ export function formatOtherDayNotice(
   nowMs: number,
 ): string | undefined {
   const isArriveBy = request.whenType === 'arrive';
-  const requestedDate = getLondonDate(request.when ?? nowMs);
-  const dates = options
+  const whenMs = getEpochMs(request.when ?? nowMs);
+  const requestedDate = getLondonDate(whenMs);
+  const times = options
     .filter((option) => option.legs.some(isRide))
-    .map((option) => getLondonDate(isArriveBy ? option.arriveAt : option.departAt));
-  const nearestDate = isArriveBy ? dates.at(-1) : dates[0];
-  if (!nearestDate || dates.includes(requestedDate)) return undefined;
+    .map((option) => getEpochMs(isArriveBy ? option.arriveAt : option.departAt));
+  const nearestMs = isArriveBy ? times.at(-1) : times[0];
+  const isServed = (timeMs: number) =>
+    getLondonDate(timeMs) === requestedDate || Math.abs(timeMs - whenMs) < MIN_SERVICE_GAP_MS;
+  if (nearestMs === undefined || times.some(isServed)) return undefined;
 
-  const [requestedDay, nearestDay] = [requestedDate, nearestDate].map((date) => formatInlineDate(date, nowMs));
+  const [requestedDay, nearestDay] = [requestedDate, getLondonDate(nearestMs)].map((date) =>
+    formatInlineDate(date, nowMs),
+  );
   return isArriveBy
     ? `Nothing arrives in time ${requestedDay}. The nearest journey is ${nearestDay}.`
     : `Nothing more runs ${requestedDay}. The next journey is ${nearestDay}.`;

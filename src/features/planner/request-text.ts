@@ -28,9 +28,10 @@ export function formatRequestTitle({ to }: JourneyRequest): string {
 }
 
 /** "From current location · leaving now". */
-export function formatRequestSubtitle({ mode, from, when, whenType, stepFree }: JourneyRequest, nowMs: number): string {
+export function formatRequestSubtitle(request: JourneyRequest, nowMs: number): string {
+  const { mode, from, when, whenType, stepFree, walkingPace } = request;
   const origin = `From ${formatInlineLabel(from.label)}`;
   if (mode === 'cycle') return joinParts(origin, 'by bike');
   const time = when ? `${whenType === 'arrive' ? 'arriving by' : 'leaving'} ${formatWhen(when, nowMs)}` : 'leaving now';
-  return joinParts(origin, time, stepFree && 'step-free');
+  return joinParts(origin, time, stepFree && 'step-free', walkingPace === 'slow' && 'slower walk');
 }

@@ -40,7 +40,7 @@ export function Chip(props: ChipProps) {
     >
       <View
         className={joinClassNames(
-          'min-h-[38px] flex-row items-center gap-1.5 rounded-full border px-3.5 py-1',
+          'min-h-[38px] flex-row items-center gap-1.5 rounded-full border px-3 py-1',
           isSelected ? 'border-foreground bg-foreground' : 'border-outline/40 bg-surface',
         )}
         style={isFloating ? { boxShadow: SHADOWS.control } : undefined}
@@ -59,7 +59,7 @@ interface ChipGroupProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A wrapping group of chips, of which one is chosen. */

@@ -16,7 +16,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Segment<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   isFloating?: boolean;
 }
 

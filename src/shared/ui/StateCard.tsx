@@ -34,7 +34,7 @@ export function StateCard({ icon, title, message, action, secondaryAction, isPla
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} className="mt-3 max-w-full" />}
+      {action && <Button {...action} className="mt-3 min-w-40 max-w-full" />}
       {secondaryAction && <Button variant="quiet" {...secondaryAction} className="max-w-full" />}
     </View>
   );

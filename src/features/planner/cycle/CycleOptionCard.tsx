@@ -24,7 +24,7 @@ export function CycleOptionCard({ option, options, onPress }: CycleOptionCardPro
       onPress={onPress}
     >
       <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+        <View className="flex-1 gap-1">
           <Text variant="title">{title}</Text>
           <Text variant="supporting">{comparison}</Text>
         </View>

@@ -2,9 +2,9 @@ import { Pressable, View } from 'react-native';
 
 import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
 import { joinSpokenParts } from '@/shared/text/join-parts';
-import { DividedList, Icon, Text } from '@/shared/ui';
+import { DividedList, Text } from '@/shared/ui';
 
-import { getManeuverIcon } from '../legs';
+import { ManeuverIcon } from '../ManeuverIcon';
 import type { Step } from '../types';
 
 /** Shorter distances round to "0 m". */
@@ -24,9 +24,9 @@ export function StepList({ steps, onStepPress }: { steps: Step[]; onStepPress(st
             onPress={() => onStepPress(step)}
             className="min-h-11 flex-row items-center gap-2.5 py-2 active:opacity-60"
           >
-            <Icon
-              name={getManeuverIcon(step.maneuver)}
-              size={18}
+            <ManeuverIcon
+              maneuver={step.maneuver}
+              size={20}
               color={step.maneuver === 'dismount' ? 'warning' : 'foreground'}
             />
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">

@@ -1,6 +1,6 @@
 import { formatArrivalTime, formatTime } from '@/shared/time/format-time';
 
-import { countMinutesBetween, formatLegDestination, formatLegOrigin, isRide } from '../legs';
+import { countMinutesBetween, formatLegOrigin, isRide } from '../legs';
 import type { Leg } from '../types';
 
 /** A time and a place on the rail, followed by the leg or the wait that starts there. The last entry has neither. */
@@ -22,7 +22,7 @@ function createTimeFields(leg: Leg, edge: 'start' | 'end') {
 }
 
 function createArrivalEntry(leg: Leg): TimelineEntry {
-  return { ...createTimeFields(leg, 'end'), placeName: formatLegDestination(leg) };
+  return { ...createTimeFields(leg, 'end'), placeName: leg.toName };
 }
 
 function createLegEntries(leg: Leg, previousLeg: Leg | undefined): TimelineEntry[] {

@@ -53,7 +53,7 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
       {problem.locationFailure && <LocationFailureBanner failure={problem.locationFailure} />}
       {problem.message ? <FieldError message={problem.message} /> : null}
       {isTransit ? (
-        <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
+        <View className="flex-row flex-wrap gap-x-1.5 gap-y-0.5">
           <Chip
             icon="time-outline"
             trailingIcon="chevron-down"
@@ -70,7 +70,8 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
           <Chip
             role="checkbox"
             icon="walk-outline"
-            label="Slower walk"
+            label="Slower"
+            accessibilityLabel="Slower walking pace"
             isSelected={isSlowPace}
             onPress={() => updatePreferences({ walkingPace: isSlowPace ? 'normal' : 'slow' })}
           />

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { useNow } from '@/shared/time/useNow';
-import { RefreshButton, Screen, ScreenHeader } from '@/shared/ui';
+import { Screen, ScreenHeader } from '@/shared/ui';
 
 import { CycleOptionCard } from '../cycle/CycleOptionCard';
 import { formatRequestSubtitle, formatRequestTitle } from '../request-text';
@@ -17,16 +17,11 @@ export function ResultsScreen({ route }: ScreenProps<'Results'>) {
   const navigation = useAppNavigation();
   const nowMs = useNow();
   const query = useJourneyOptions(request);
-  const refreshOptions = request.mode === 'transit' ? () => query.refetch() : undefined;
   const openOption = (option: JourneyOption) => navigation.navigate('RouteDetail', { option, request });
 
   const header = (
     <>
-      <ScreenHeader
-        title={formatRequestTitle(request)}
-        subtitle={formatRequestSubtitle(request, nowMs)}
-        trailing={refreshOptions && <RefreshButton onRefresh={refreshOptions} />}
-      />
+      <ScreenHeader title={formatRequestTitle(request)} subtitle={formatRequestSubtitle(request, nowMs)} />
       <View className="px-5 pb-2">
         <ViewToggle view="list" onToggle={() => navigation.navigate('ResultsMap', { request })} />
       </View>
@@ -34,7 +29,7 @@ export function ResultsScreen({ route }: ScreenProps<'Results'>) {
   );
 
   return (
-    <Screen header={header} onRefresh={refreshOptions}>
+    <Screen header={header}>
       <OptionStates query={query} request={request}>
         {(options) =>
           request.mode === 'transit' ? (
