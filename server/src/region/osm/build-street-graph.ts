@@ -1,13 +1,7 @@
 import { findConnectedEdges } from '../../routing/street/connected-edges.js';
 import { computeLandmarkPotentials } from '../../routing/street/landmarks.js';
 import { buildSegmentIndex } from '../../routing/street/snapping.js';
-import type {
-  CostTable,
-  CycleProfile,
-  StreetGeometry,
-  StreetGraph,
-  TurnTable,
-} from '../../routing/street/street-graph.js';
+import type { CostTable, StreetGeometry, StreetGraph, TurnTable } from '../../routing/street/street-graph.js';
 import type { ElevationModel } from '../elevation/elevation-model.js';
 import type { CostModel, StreetArc } from './cost-model.js';
 import { createCycleModel } from './cycle-profiles.js';
@@ -29,10 +23,8 @@ export function buildStreetGraph(osm: OsmData, elevation?: ElevationModel): Stre
   const { table: turnTable, turns } = listTurns(osm, edges);
   const network = { ...turnTable, ...buildGeometry(edges) };
 
-  const buildTable = (model: CostModel) => buildCostTable(network, arcs, turns, model);
-  // Only cycle routes are long enough to repay the memory that landmarks take.
-  const buildCycleTable = (profile: CycleProfile) => {
-    const table = buildTable(createCycleModel(profile));
+  const buildGuidedTable = (model: CostModel) => {
+    const table = buildCostTable(network, arcs, turns, model);
     return { ...table, landmarkPotentials: computeLandmarkPotentials(network, table) };
   };
   const wayIndexes = new Map(ways.map((way, wayIndex) => [way, wayIndex]));
@@ -45,12 +37,13 @@ export function buildStreetGraph(osm: OsmData, elevation?: ElevationModel): Stre
     pointElevationsM: Float32Array.from(edgeElevations.flat()),
     segmentIndex: buildSegmentIndex(network),
     costTables: {
-      walk: buildTable(WALK_MODEL),
-      stepFree: buildTable(STEP_FREE_MODEL),
-      bus: buildTable(BUS_MODEL),
-      quickest: buildCycleTable('quickest'),
-      balanced: buildCycleTable('balanced'),
-      quietest: buildCycleTable('quietest'),
+      walk: buildGuidedTable(WALK_MODEL),
+      stepFree: buildGuidedTable(STEP_FREE_MODEL),
+      quickest: buildGuidedTable(createCycleModel('quickest')),
+      balanced: buildGuidedTable(createCycleModel('balanced')),
+      quietest: buildGuidedTable(createCycleModel('quietest')),
+      // Bus paths are short and are found at import, so they need no landmarks.
+      bus: buildCostTable(network, arcs, turns, BUS_MODEL),
     },
   };
 }

@@ -28,7 +28,7 @@ const ATTRIBUTE_FACTORS = {
   isSignedCycleRoute: { quickest: 1, balanced: 0.9, quietest: 0.8 },
   hasCycleLane:       { quickest: 1, balanced: 0.9, quietest: 0.85 },
   isFastRoad:         { quickest: 1, balanced: 1.3, quietest: 1.5 },
-  isRough:            { quickest: 1, balanced: 1.4, quietest: 1.9 },
+  isRough:            { quickest: 1, balanced: 1.1, quietest: 1.7 },
 };
 
 /** Added to each turn, so that a route does not zigzag through side streets to save a few metres. */

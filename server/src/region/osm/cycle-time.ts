@@ -64,9 +64,9 @@ export function computeRidingSeconds(arc: StreetArc): number {
   return Math.min(computeSeconds(computeLevelEquivalentM(arc), getLevelKmh(way)), computeSeconds(lengthM, PUSHING_KMH));
 }
 
-/** Likely to be too muddy or stony for an everyday bicycle. */
+/** Likely to be too muddy or stony for an everyday bicycle. A signed route is kept fit for one. */
 export function isRoughWay(way: WayAttributes): boolean {
-  return getLevelKmh(way) <= MAX_ROUGH_KMH;
+  return !way.isSignedCycleRoute && getLevelKmh(way) <= MAX_ROUGH_KMH;
 }
 
 function getLevelKmh({
