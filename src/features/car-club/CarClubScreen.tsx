@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { usePlacePicker } from '@/features/places';
 import type { Coordinate } from '@/shared/geo/coordinate';
 import { useUserLocation } from '@/shared/location/useUserLocation';
+import { DISTRICT_ZOOM } from '@/shared/map/camera';
 import { LocateButton } from '@/shared/map/LocateButton';
 import type { MapCamera } from '@/shared/map/map-types';
 import { MapView } from '@/shared/map/MapView';
@@ -35,9 +36,10 @@ export function CarClubScreen() {
     selectedItem && selection?.isFromMap
       ? [selectedItem, ...nearbyVehicles.filter((item) => item !== selectedItem)]
       : nearbyVehicles;
-  const camera: MapCamera = selectedItem
-    ? { center: selectedItem.vehicle, minZoom: 15 }
-    : { fit: [origin, ...nearbyVehicles.slice(0, FRAMED_VEHICLE_COUNT).map(({ vehicle }) => vehicle)] };
+  const framedVehicles = nearbyVehicles.slice(0, FRAMED_VEHICLE_COUNT).map(({ vehicle }) => vehicle);
+  let camera: MapCamera = { center: origin, zoom: DISTRICT_ZOOM };
+  if (selectedItem) camera = { center: selectedItem.vehicle, minZoom: DISTRICT_ZOOM };
+  else if (framedVehicles.length > 0) camera = { fit: [origin, ...framedVehicles] };
 
   function changeOrigin(place: typeof pickedPlace) {
     setPickedPlace(place);

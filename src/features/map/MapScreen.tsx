@@ -83,28 +83,27 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
             </>
           )
         }
+        primaryControl={
+          !selectedPin && (
+            <Button
+              label="Nearby buses"
+              icon="time-outline"
+              isFloating
+              className="max-w-full"
+              onPress={() => navigation.navigate('Nearby')}
+            />
+          )
+        }
         onPinPress={content.selectPin}
         onPress={content.clearSelection}
         onUserPan={() => setHasInteracted(true)}
         onCenterChange={(center) => (centerRef.current = center)}
       />
       {!selectedPin && (
-        <View
-          className="absolute inset-0 justify-between pb-7"
-          style={[overlayStyles.passThrough, { paddingTop: insets.top + 12 }]}
-        >
-          <View className="gap-1" style={overlayStyles.passThrough}>
-            <DestinationBar />
-            <LayerChips hiddenKinds={content.hiddenKinds} onToggle={content.toggleLayer} />
-            <MapStatusBanner isCarLayerShown={!content.hiddenKinds.includes('car')} />
-          </View>
-          <Button
-            label="Nearby buses"
-            icon="time-outline"
-            isFloating
-            className="ml-4 mr-20 self-start"
-            onPress={() => navigation.navigate('Nearby')}
-          />
+        <View className="absolute inset-x-0 gap-1" style={[overlayStyles.passThrough, { top: insets.top + 12 }]}>
+          <DestinationBar />
+          <LayerChips hiddenKinds={content.hiddenKinds} onToggle={content.toggleLayer} />
+          <MapStatusBanner isCarLayerShown={!content.hiddenKinds.includes('car')} />
         </View>
       )}
 

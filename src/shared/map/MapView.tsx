@@ -16,6 +16,7 @@ import { ZoomButtons } from './ZoomButtons';
 const NO_ITEMS: never[] = [];
 /** Below this uncovered height, in points, the zoom buttons would hide most of what is left of the map. */
 const MIN_CONTROLS_HEIGHT = 140;
+const CONTROLS_INSET = 44;
 
 export interface MapViewHandle {
   moveCamera(camera: MapCamera): void;
@@ -31,6 +32,8 @@ export interface MapViewProps extends Partial<MapOverlay> {
   isInteractive?: boolean;
   /** Buttons to stack under the zoom buttons. */
   controls?: ReactNode;
+  /** A button for the bottom left corner. */
+  primaryControl?: ReactNode;
   /** Drawn over the uncovered part of the map. */
   children?: ReactNode;
   ref?: Ref<MapViewHandle>;
@@ -53,10 +56,11 @@ export function MapView({ ref, camera, isInteractive = true, ...props }: MapView
   const [size, setSize] = useState({ width, height });
   const { top = 0, right = 0, bottom = 0, left = 0 } = props.padding ?? {};
   const padding = { top, right, bottom, left };
+  const hasControls = isInteractive && size.height - top - bottom >= MIN_CONTROLS_HEIGHT;
   const { cameraMove, moveCamera, changeZoom, setViewport } = useMapCamera({
     region,
     camera,
-    frame: { ...size, padding },
+    frame: { ...size, padding, controlsInset: hasControls ? CONTROLS_INSET : 0 },
     isMotionReduced,
   });
   useImperativeHandle(ref, () => ({ moveCamera }));
@@ -108,10 +112,15 @@ export function MapView({ ref, camera, isInteractive = true, ...props }: MapView
       </View>
       <View className="absolute items-end justify-end" style={[overlayStyles.passThrough, padding]}>
         {props.children}
-        {isInteractive && size.height - top - bottom >= MIN_CONTROLS_HEIGHT && (
-          <View className="gap-3 pb-1 pr-4" style={overlayStyles.passThrough}>
-            <ZoomButtons onZoom={handleZoom} />
-            {props.controls}
+        {hasControls && (
+          <View className="w-full flex-row items-end gap-3 px-4 pb-1" style={overlayStyles.passThrough}>
+            <View className="flex-1 items-start" style={overlayStyles.passThrough}>
+              {props.primaryControl}
+            </View>
+            <View className="gap-3" style={overlayStyles.passThrough}>
+              <ZoomButtons onZoom={handleZoom} />
+              {props.controls}
+            </View>
           </View>
         )}
         <MapAttribution attributions={region.attributions} isInteractive={isInteractive} />

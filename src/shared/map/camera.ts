@@ -21,6 +21,8 @@ export interface MapFrame {
   width: number;
   height: number;
   padding: MapPadding;
+  /** A further inset at the right, which keeps fitted coordinates out from under the buttons there. */
+  controlsInset: number;
 }
 
 export interface CameraLimits {
@@ -61,12 +63,14 @@ export function computeViewport(
   currentZoom: number,
   limits: CameraLimits,
 ): MapViewport {
+  const padding =
+    'fit' in camera ? { ...frame.padding, right: frame.padding.right + frame.controlsInset } : frame.padding;
   const target =
     'fit' in camera
-      ? fitCoordinates(camera.fit, frame)
+      ? fitCoordinates(camera.fit, { ...frame, padding })
       : { center: camera.center, zoom: camera.zoom ?? Math.max(currentZoom, camera.minZoom ?? 0) };
   const { zoom } = constrainViewport(target, limits);
-  return constrainViewport({ center: offsetByPadding({ ...target, zoom }, frame.padding, -1), zoom }, limits);
+  return constrainViewport({ center: offsetByPadding({ ...target, zoom }, padding, -1), zoom }, limits);
 }
 
 /** Returns the coordinate in the middle of the uncovered part of the map. */

@@ -8,8 +8,8 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const SHEET_PADDING = { ...NO_PADDING, bottom: 500 };
 const limits = getCameraLimits(fakeRegionBundle);
 
-function getViewport(camera: MapCamera, padding = NO_PADDING) {
-  return computeViewport(camera, { width: 400, height: 800, padding }, 15, limits);
+function getViewport(camera: MapCamera, padding = NO_PADDING, controlsInset = 0) {
+  return computeViewport(camera, { width: 400, height: 800, padding, controlsInset }, 15, limits);
 }
 
 test('a camera without a zoom keeps the current zoom', () => {
@@ -42,6 +42,12 @@ test('a route is fitted to the part of the map that a sheet leaves uncovered', (
   const fit = [CENTER, { lat: 52.03, lon: -1 }];
 
   expect(getViewport({ fit }).zoom - getViewport({ fit }, SHEET_PADDING).zoom).toBeCloseTo(Math.log2(736 / 236));
+});
+
+test('a fitted route keeps clear of the controls', () => {
+  const { zoom } = getViewport({ fit: [CENTER, { lat: 52, lon: -0.95 }] }, NO_PADDING, 44);
+
+  expect((0.05 / 360) * 512 * 2 ** zoom).toBeCloseTo(292);
 });
 
 test('fitting a single point stops at street zoom', () => {

@@ -6,7 +6,7 @@ import { PIN_COLOR_TOKENS, PIN_IMAGE_SCALE } from '../pin-appearance';
 import { IS_DIMMED, interpolateByZoom, type Expression } from './expressions';
 import { createOverlayLabelLayer } from './overlay-label-layer';
 
-// Bus stops and cars are dots. From these zooms, each that has room is covered by its pin.
+// Bus stops and cars are dots below these zooms. Above them, each that has room is a pin.
 const BUS_PIN_MIN_ZOOM = 14.2;
 const CAR_PIN_MIN_ZOOM = 12.2;
 /** From this zoom the two stops of a pair are far enough apart to draw both, with their directions and names. */
@@ -49,7 +49,7 @@ export function createPinLayers(colorScheme: ColorScheme): LayerSpecification[] 
   const busIconSize = growIcon(BUS_PIN_MIN_ZOOM, 0.85, BUS_DETAIL_MIN_ZOOM);
 
   return [
-    { ...createDotLayer('bus', { 11.5: 0.5, 13: 2.2, 15: 3.4 }), minzoom: 11.5, maxzoom: BUS_DETAIL_MIN_ZOOM },
+    { ...createDotLayer('bus', { 11.5: 0.5, 13: 2.2, 14: 3 }), minzoom: 11.5, maxzoom: BUS_PIN_MIN_ZOOM },
     createDotLayer('car', { 9: 2, 13: 4.5 }),
     {
       ...createOverlayLabelLayer('bus-label', 'pins', colorScheme, colors.accent, 1.7),
@@ -57,9 +57,13 @@ export function createPinLayers(colorScheme: ColorScheme): LayerSpecification[] 
       minzoom: BUS_DETAIL_MIN_ZOOM,
     },
     {
+      ...createOverlayLabelLayer('station-label', 'pins', colorScheme, colors.info, 1.7),
+      filter: matchKind('station'),
+      minzoom: 13.5,
+    },
+    {
       ...createPinLayer('bus-pin', isBus, BUS_PIN_MIN_ZOOM, {
         'icon-size': busIconSize,
-        'icon-padding': interpolateByZoom({ 14: 8, 16: 0 }),
       }),
       maxzoom: BUS_DETAIL_MIN_ZOOM,
     },
@@ -74,11 +78,6 @@ export function createPinLayers(colorScheme: ColorScheme): LayerSpecification[] 
       'icon-size': busIconSize,
       'icon-allow-overlap': true,
     }),
-    {
-      ...createOverlayLabelLayer('station-label', 'pins', colorScheme, colors.info, 1.7),
-      filter: matchKind('station'),
-      minzoom: 13.5,
-    },
     createPinLayer('car-pin', matchKind('car'), CAR_PIN_MIN_ZOOM, {
       'icon-size': growIcon(CAR_PIN_MIN_ZOOM, 0.8, 14.5),
     }),
