@@ -1,4 +1,4 @@
-export { formatPlatform, formatVehicleName, GRACE_MS } from './departure-display';
+export { describeDeparture, formatPlatform, formatVehicleName, GRACE_MS } from './departure-display';
 export { getDepartureKey } from './DepartureList';
 export { StopBoards } from './StopBoards';
 export { StopDepartures } from './StopDepartures';

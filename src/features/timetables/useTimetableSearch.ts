@@ -14,6 +14,10 @@ function buildSection(title: string, items: SearchItem[]): SearchItem[] {
   return items.length > 0 ? [{ type: 'heading', id: title }, ...items] : [];
 }
 
+function listHeadsigns({ patterns }: RouteTimetable): Set<string> {
+  return new Set(patterns.flatMap(({ trips }) => trips.map((trip) => trip.headsign)));
+}
+
 function buildRouteSections(routes: RouteTimetable[]): SearchItem[] {
   const toItems = (mode: RouteTimetable['mode']) =>
     routes.filter((route) => route.mode === mode).map((route): SearchItem => ({ type: 'route', id: route.id, route }));
@@ -29,7 +33,7 @@ export function useTimetableSearch(routes: RouteTimetable[] | undefined, query: 
     () =>
       createTextSearch(sortedRoutes, (route) => ({
         title: route.number,
-        detail: `${formatRouteDescription(route)} ${route.operator}`,
+        detail: [formatRouteDescription(route), route.operator, ...listHeadsigns(route)].join(' '),
       })),
     [sortedRoutes],
   );

@@ -137,6 +137,7 @@ describe('day types and footnotes', () => {
   const dates = Array.from({ length: 14 }, (_, dayIndex) => addDays('2027-03-01', dayIndex));
   test.each([
     [dates.slice(0, 3), 'Until 3 March'],
+    [dates.filter((_, index) => index % 7 < 4), 'Mondays to Thursdays only'],
     [dates.slice(9), 'From 10 March'],
     [dates.slice(4, 5), '5 March only'],
     [dates.filter((_, index) => index % 7 === 0 || index % 7 === 2), 'Mondays and Wednesdays only'],

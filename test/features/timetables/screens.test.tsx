@@ -103,6 +103,12 @@ describe('route view', () => {
     expect(screen.getByText('Inbound')).toBeOnTheScreen();
   });
 
+  test('opened from a stop along the way, it gives the next time at that stop', async () => {
+    stubRegion([buildRoute('9', [{ calls: 'A 08:30, B 08:45, C 09:00' }])]);
+    await renderRoute('route-9', 'B');
+    expect(screen.getByText('Next from Stop B: today at 08:45')).toBeOnTheScreen();
+  });
+
   test('the direction can be switched', async () => {
     await renderRoute('route-5');
     press('Switch direction');

@@ -1,3 +1,4 @@
+import { computeDistanceM } from '../../geo/index.js';
 import type { Pattern, Timetable } from '../../routing/transit/timetable.js';
 
 export interface Direction {
@@ -7,6 +8,9 @@ export interface Direction {
 
 /** A branch is named when at least this share of a direction's trips ends on it. */
 const MIN_BRANCH_SHARE = 0.25;
+/** A circular route may end at another stand of the place where it started. */
+const MAX_LOOP_GAP_M = 150;
+const STAND_SUFFIX = /( \(?Stand ?[A-Z]?\d*\)?)+$/;
 
 /** Splits a route's patterns into one or two named directions. */
 export function groupByDirection(timetable: Timetable, patterns: Pattern[]): Direction[] {
@@ -18,10 +22,12 @@ export function groupByDirection(timetable: Timetable, patterns: Pattern[]): Dir
 
 /** Names a direction after the ends of its busiest pattern and of any major branch. */
 function formatDirectionName(timetable: Timetable, patterns: Pattern[]): string {
-  const getStopNames = (pattern: Pattern) => pattern.stopIndexes.map((stopIndex) => timetable.stops[stopIndex].name);
+  const getStops = (pattern: Pattern) => pattern.stopIndexes.map((stopIndex) => timetable.stops[stopIndex]);
+  const getStopNames = (pattern: Pattern) => getStops(pattern).map((stop) => stop.name.replace(STAND_SUFFIX, ''));
   const countStopTimes = (pattern: Pattern) => pattern.tripIndexes.length * pattern.stopIndexes.length;
-  const mainNames = getStopNames(patterns.toSorted((a, b) => countStopTimes(b) - countStopTimes(a))[0]);
-  if (mainNames[0] === mainNames.at(-1)) {
+  const mainPattern = patterns.toSorted((a, b) => countStopTimes(b) - countStopTimes(a))[0];
+  const [mainStops, mainNames] = [getStops(mainPattern), getStopNames(mainPattern)];
+  if (computeDistanceM(mainStops[0], mainStops[mainStops.length - 1]) < MAX_LOOP_GAP_M) {
     return `${mainNames[0]} circular via ${mainNames[Math.ceil((mainNames.length - 1) / 3)]}`;
   }
 

@@ -13,6 +13,8 @@ export interface NextTrip {
   directionIndex: number;
   dayIndex: number;
   timeMs: number;
+  /** The stop that `timeMs` applies to, unless it is the trip's first. */
+  laterStopName?: string;
 }
 
 interface NextTripQuery {
@@ -29,10 +31,10 @@ export function listNextTrips(
 ): NextTrip[] {
   const nextTrips = new Map<number, NextTrip>();
   for (const pattern of route.patterns) {
-    const position = listPatternStops(route, pattern).findIndex(
-      (stop, index) => stopIds.has(stop.id) && canBoardAt(pattern, index),
-    );
+    const stops = listPatternStops(route, pattern);
+    const position = stops.findIndex((stop, index) => stopIds.has(stop.id) && canBoardAt(pattern, index));
     const { directionIndex } = pattern;
+    const laterStopName = position > 0 ? stops[position]?.name : undefined;
     for (const trip of position === -1 ? [] : pattern.trips) {
       const time = getDepartureTime(pattern, trip, position);
       const dayIndex = calendar.origins.findIndex(
@@ -42,7 +44,7 @@ export function listNextTrips(
       if (dayIndex === -1) continue;
       const timeMs = toEpochMs(calendar, dayIndex, time);
       if (timeMs < (nextTrips.get(directionIndex)?.timeMs ?? Infinity)) {
-        nextTrips.set(directionIndex, { tripId: trip.id, directionIndex, dayIndex, timeMs });
+        nextTrips.set(directionIndex, { tripId: trip.id, directionIndex, dayIndex, timeMs, laterStopName });
       }
     }
   }

@@ -6,8 +6,8 @@ function joinWithAnd(items: string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 }
 
-function getEnds(dates: LocalDate[]): [LocalDate, LocalDate] {
-  return [getElement(dates, 0), getElement(dates, dates.length - 1)];
+function getEnds(items: string[]): [string, string] {
+  return [getElement(items, 0), getElement(items, items.length - 1)];
 }
 
 /** Formats `dates`, joining three or more that are adjacent in `allDates` into a range. */
@@ -25,6 +25,15 @@ export function formatDateRanges(dates: LocalDate[], allDates: LocalDate[]): str
   );
 }
 
+/** "Mondays and Wednesdays" or "Mondays to Thursdays". */
+function formatWeekdays(dates: LocalDate[]): string {
+  const sortedDates = [...dates].sort((a, b) => getWeekdayIndex(a) - getWeekdayIndex(b));
+  const names = [...new Set(sortedDates.map((date) => `${formatWeekday(date)}s`))];
+  const [firstDate, lastDate] = getEnds(sortedDates);
+  const isRange = names.length > 2 && getWeekdayIndex(lastDate) - getWeekdayIndex(firstDate) === names.length - 1;
+  return isRange ? getEnds(names).join(' to ') : joinWithAnd(names);
+}
+
 /** Says on which of `allDates` something runs, such as "Fridays only". Undefined if it runs on all of them. */
 export function describeRunningDates(runningDates: LocalDate[], allDates: LocalDate[]): string | undefined {
   if (runningDates.length === allDates.length) return undefined;
@@ -32,16 +41,14 @@ export function describeRunningDates(runningDates: LocalDate[], allDates: LocalD
 
   const [firstDate, lastDate] = getEnds(runningDates);
   const isInPeriod = (date: LocalDate) => date >= firstDate && date <= lastDate;
-  const weekdays = new Set(
-    [...runningDates].sort((a, b) => getWeekdayIndex(a) - getWeekdayIndex(b)).map(formatWeekday),
-  );
-  const isRunningWeekday = (date: LocalDate) => weekdays.has(formatWeekday(date));
+  const weekdays = new Set(runningDates.map(getWeekdayIndex));
+  const isRunningWeekday = (date: LocalDate) => weekdays.has(getWeekdayIndex(date));
   const hasWeekdayPattern = !allDates.filter(isInPeriod).every(isRunningWeekday);
   const candidateDates = hasWeekdayPattern ? allDates.filter(isRunningWeekday) : allDates;
   const missingDates = candidateDates.filter((date) => isInPeriod(date) && !runningDates.includes(date));
 
   const description = [
-    hasWeekdayPattern && `${joinWithAnd([...weekdays].map((weekday) => `${weekday}s`))} only`,
+    hasWeekdayPattern && `${formatWeekdays(runningDates)} only`,
     candidateDates.some((date) => date < firstDate) && `from ${formatDayAndMonth(firstDate)}`,
     candidateDates.some((date) => date > lastDate) && `until ${formatDayAndMonth(lastDate)}`,
     missingDates.length > 0 && `not ${formatDateRanges(missingDates, candidateDates)}`,

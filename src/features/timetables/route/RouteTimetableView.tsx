@@ -72,8 +72,8 @@ export function RouteTimetableView({ calendar, route, stopId, onStopPress }: Rou
   );
 }
 
-function NoTrips({ model: { dayType, nextDayType, nextTripMs, setDayType } }: { model: RouteGridModel }) {
-  const hasOtherDay = nextTripMs !== undefined && nextDayType !== undefined;
+function NoTrips({ model: { dayType, nextDayType, nextTrip, setDayType } }: { model: RouteGridModel }) {
+  const hasOtherDay = nextTrip !== undefined && nextDayType !== undefined;
   return (
     <StateCard
       icon="calendar-outline"
