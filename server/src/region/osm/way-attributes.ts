@@ -28,7 +28,7 @@ export interface WayAttributes {
   ridingClass: RidingClass;
   hasCycleLane: boolean;
   isSignedCycleRoute: boolean;
-  /** The speed limit is 50 mph or more on an A or B road. */
+  /** The speed limit is 50 mph or more on a classified road. */
   isFastRoad: boolean;
   /** A bridge or tunnel, which does not follow the ground. */
   isStructure: boolean;
@@ -91,7 +91,7 @@ function describeWay(osmWay: OsmWay, highway: Highway, cycleRoute: OsmTags | und
     ridingClass,
     hasCycleLane: listCyclewayValues(tags).some((value) => value === 'lane' || value === 'share_busway'),
     isSignedCycleRoute: cycleRoute !== undefined || [tags.ncn, tags.rcn, tags.lcn].includes('yes'),
-    isFastRoad: BUSY_CLASSES.has(ridingClass) && ridingClass !== 'tertiary' && getSpeedLimitMph(tags) >= 50,
+    isFastRoad: BUSY_CLASSES.has(ridingClass) && getSpeedLimitMph(tags) >= 50,
     isStructure: (tags.bridge ?? 'no') !== 'no' || (tags.tunnel ?? 'no') !== 'no',
   };
 }
