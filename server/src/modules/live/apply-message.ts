@@ -16,6 +16,8 @@ export interface MatchedTrip {
   liveTrip: LiveTrip;
   /** Epoch seconds from which the age of the update counts. */
   observedAt: number;
+  /** The update names a duplicate that the import merged into this trip. */
+  isDuplicate: boolean;
 }
 
 export interface AppliedMessage {
@@ -60,5 +62,6 @@ function applyTripUpdate(
 
   // A cancelled trip has no vehicle to renew its timestamp, so it holds for as long as its source repeats it.
   const observedAt = liveTrip.isCancelled ? messageTime : Math.min(update.timestamp ?? messageTime, messageTime);
-  return { tripIndex: run.tripIndex, serviceDate: run.serviceDay.date, liveTrip, observedAt };
+  const isDuplicate = update.tripId !== undefined && update.tripId !== timetable.trips[run.tripIndex].gtfsId;
+  return { tripIndex: run.tripIndex, serviceDate: run.serviceDay.date, liveTrip, observedAt, isDuplicate };
 }

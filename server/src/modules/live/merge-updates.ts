@@ -13,13 +13,18 @@ export function getExpiryTime(trip: MatchedTrip): number {
   return trip.observedAt + DEPARTURE_RULES.maxLiveAgeSeconds;
 }
 
-/** Drops updates that are stale at `now`, in epoch seconds. Where sources report the same trip, the newest wins. */
+/**
+ * Drops updates that are stale at `now`, in epoch seconds. Of several updates for one trip, those with its own id win
+ * over those with a duplicate's, and then the newest wins.
+ */
 export function mergeUpdates(trips: MatchedTrip[], now: number): MergedUpdates {
-  const freshTrips = trips.filter((trip) => now <= getExpiryTime(trip)).sort((a, b) => a.observedAt - b.observedAt);
+  const freshTrips = trips
+    .filter((trip) => now <= getExpiryTime(trip))
+    .sort((a, b) => Number(b.isDuplicate) - Number(a.isDuplicate) || a.observedAt - b.observedAt);
   const liveUpdates = new Map<ServiceDate, Map<number, LiveTrip>>();
   for (const { serviceDate, tripIndex, liveTrip } of freshTrips) {
     const tripsOfDate = liveUpdates.get(serviceDate) ?? new Map<number, LiveTrip>();
     liveUpdates.set(serviceDate, tripsOfDate.set(tripIndex, liveTrip));
   }
-  return { liveUpdates, validUntil: freshTrips.length > 0 ? getExpiryTime(freshTrips[0]) : Infinity };
+  return { liveUpdates, validUntil: freshTrips.reduce((time, trip) => Math.min(time, getExpiryTime(trip)), Infinity) };
 }

@@ -43,7 +43,8 @@ const getTripIndexes = memoizeByObject((timetable: Timetable) => {
   const byTripId = new Map<string, number[]>();
   const byRouteId = new Map<string, number[]>();
   timetable.trips.forEach((trip, tripIndex) => {
-    getOrInsert(byTripId, trip.gtfsId, () => []).push(tripIndex);
+    for (const tripId of [trip.gtfsId, ...(trip.duplicateGtfsIds ?? [])])
+      getOrInsert(byTripId, tripId, () => []).push(tripIndex);
     getOrInsert(byRouteId, getRouteId(timetable, trip), () => []).push(tripIndex);
   });
   return { byTripId, byRouteId };

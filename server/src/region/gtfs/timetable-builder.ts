@@ -1,4 +1,4 @@
-import { NO_INDEX, type Pattern, type Timetable } from '../../routing/transit/timetable.js';
+import { NO_INDEX, type Pattern, type Timetable, type Trip } from '../../routing/transit/timetable.js';
 import { getOrInsert } from '../get-or-insert.js';
 import { RegionFileError } from '../region-file-error.js';
 import { removeStationSuffix } from '../tidy-name.js';
@@ -14,6 +14,11 @@ import { ServiceTable } from './service-table.js';
 
 const MAX_STOP_TIMES_PER_TRIP = 1000;
 const MAX_TRIP_COUNT = 1_000_000;
+
+interface RunClaim {
+  serviceIndex: number;
+  tripIndex: number;
+}
 
 /** Collects the trips of several feeds, groups them into patterns and removes duplicates. */
 export class TimetableBuilder {
@@ -38,8 +43,8 @@ export class TimetableBuilder {
   private readonly patternIndexes = new Map<string, number>();
   private readonly shapeIndexes = new Map<Float32Array, number>();
   private readonly callListIds = new Map<string, number>();
-  /** The services of the trips added so far with the same route, calls and times. */
-  private readonly serviceIndexesByRun = new Map<string, number[]>();
+  /** The trips added so far with the same route, calls and times, each with the service that its feed gave it. */
+  private readonly claimsByRun = new Map<string, RunClaim[]>();
   private readonly undirectedPatterns: Pattern[] = [];
 
   /** Returns the indexes of the trips added: none if it is skipped, several if it has frequencies. */
@@ -70,11 +75,11 @@ export class TimetableBuilder {
     const lastStop = stops[stopTimes[stopTimes.length - 1].stopIndex];
     const tripIndexes: number[] = [];
     for (const startTime of listStartTimes(trip, stopTimes)) {
-      const runServiceIndex = this.claimDates(
-        `${callListId} ${startTime} ${encodeOffsets(stopTimes)}`,
-        serviceIndex,
-        report,
-      );
+      const claims = getOrInsert(this.claimsByRun, `${callListId} ${startTime} ${encodeOffsets(stopTimes)}`, () => []);
+      const runServiceIndex = this.claimDates(claims, serviceIndex, report, (claimingTrip) => {
+        // Live updates may use either trip's id.
+        if (claimingTrip.id.startsWith(feed.qualifyId(''))) (claimingTrip.duplicateGtfsIds ??= []).push(trip.gtfsId);
+      });
       if (runServiceIndex === NO_INDEX) continue;
       if (trips.length === MAX_TRIP_COUNT || this.arrivalTimes.length > MAX_STOP_TIME_COUNT) {
         throw new RegionFileError(
@@ -125,11 +130,17 @@ export class TimetableBuilder {
   }
 
   /** Returns the service without the dates on which an identical trip already runs, or `NO_INDEX` if none remain. */
-  private claimDates(runKey: string, serviceIndex: number, report: ReportTrip): number {
-    const claimedServiceIndexes = getOrInsert(this.serviceIndexesByRun, runKey, () => []);
+  private claimDates(
+    claims: RunClaim[],
+    serviceIndex: number,
+    report: ReportTrip,
+    onOverlap: (claimingTrip: Trip) => void,
+  ): number {
     let remainingIndex = serviceIndex;
-    for (const claimedIndex of claimedServiceIndexes) {
-      remainingIndex = this.serviceTable.subtract(remainingIndex, claimedIndex);
+    for (const claim of claims) {
+      const reducedIndex = this.serviceTable.subtract(remainingIndex, claim.serviceIndex);
+      if (reducedIndex !== remainingIndex) onOverlap(this.timetable.trips[claim.tripIndex]);
+      remainingIndex = reducedIndex;
       if (remainingIndex === NO_INDEX) {
         report('skipped', 'trips that duplicate another on all of their dates');
         return NO_INDEX;
@@ -137,7 +148,7 @@ export class TimetableBuilder {
     }
     if (remainingIndex !== serviceIndex)
       report('repaired', 'trips that duplicate another on some dates, removed on those');
-    claimedServiceIndexes.push(serviceIndex);
+    claims.push({ serviceIndex, tripIndex: this.timetable.trips.length });
     return remainingIndex;
   }
 

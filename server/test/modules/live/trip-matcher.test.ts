@@ -42,6 +42,24 @@ test('start_time selects one run of a frequency-based trip', async () => {
   expect(matchedTrips.map(({ liveTrip }) => liveTrip.departureTimes[0])).toEqual([8 * 3600 + 1200]);
 });
 
+test.each([
+  ['2027-01-12T08:00:00Z', 'bus:T1 2027-01-12'],
+  ['2027-01-16T08:00:00Z', 'bus:T2 2027-01-16'],
+])(
+  "at %s an update with a duplicate's trip_id applies to the trip that is listed that day",
+  async (now, expectedMatch) => {
+    const timetable = await readTrips({ ...MORNING_TRIP, service: 'weekday' }, { ...MORNING_TRIP, id: 'T2' });
+    expect(await matchUpdate(timetable, { trip: { tripId: 'T2' } }, { now })).toBe(expectedMatch);
+  },
+);
+
+test('cancelling a duplicate does not cancel a trip that has live times of its own', async () => {
+  const timetable = await readTrips(MORNING_TRIP, { ...MORNING_TRIP, id: 'T2' });
+  const updates = [{ trip: { tripId: 'T1' }, delay: 60 }, { trip: { tripId: 'T2', scheduleRelationship: 'CANCELED' } }];
+  const { liveUpdates } = await applyUpdates(timetable, NOW, updates);
+  expect(liveUpdates.get('2027-01-12')?.get(0)?.isCancelled).toBe(false);
+});
+
 test('a trip_id that two feeds share is ambiguous', async () => {
   const timetable = await readFeeds({ bus: [MORNING_TRIP], rail: [{ id: 'T1', calls: 'C 08:00, D 08:10' }] });
   expect(await matchUpdate(timetable, { trip: { tripId: 'T1' } })).toBe('ambiguous_trip');
