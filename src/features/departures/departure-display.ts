@@ -7,6 +7,12 @@ import type { Departure } from './types';
 
 export const GRACE_MS = DEPARTURE_RULES.graceSeconds * 1000;
 
+/** What a departure's display depends on; a journey's leg can supply it too. */
+type DisplayedDeparture = Pick<
+  Departure,
+  'mode' | 'routeNumber' | 'destination' | 'scheduled' | 'expected' | 'isLive' | 'isCancelled' | 'platform'
+>;
+
 export interface DepartureDisplay {
   status: 'live' | 'scheduled' | 'cancelled';
   /** "Due", "6 min" or "08:55". */
@@ -18,11 +24,11 @@ export interface DepartureDisplay {
   spokenLabel: string;
 }
 
-export function getDepartureMs({ isLive, expected, scheduled }: Departure): number {
+export function getDepartureMs({ isLive, expected, scheduled }: DisplayedDeparture): number {
   return Date.parse(isLive && expected ? expected : scheduled);
 }
 
-export function hasDeparted(departure: Departure, nowMs: number): boolean {
+export function hasDeparted(departure: DisplayedDeparture, nowMs: number): boolean {
   return getDepartureMs(departure) < nowMs - GRACE_MS;
 }
 
@@ -31,7 +37,7 @@ export function formatVehicleName({ mode, routeNumber }: Pick<Departure, 'mode' 
   return `${mode === 'train' ? 'Train' : 'Bus'} ${routeNumber}`.trim();
 }
 
-export function describeDeparture(departure: Departure, nowMs: number): DepartureDisplay {
+export function describeDeparture(departure: DisplayedDeparture, nowMs: number): DepartureDisplay {
   const departureMs = getDepartureMs(departure);
   const status = departure.isCancelled ? 'cancelled' : departure.isLive ? 'live' : 'scheduled';
   const [scheduledTime, expectedTime] = [formatTime(departure.scheduled), formatTime(departureMs)];
@@ -48,7 +54,7 @@ export function describeDeparture(departure: Departure, nowMs: number): Departur
   return { status, ...time, change, spokenLabel };
 }
 
-export function formatPlatform({ mode, platform }: Departure): string | undefined {
+export function formatPlatform({ mode, platform }: DisplayedDeparture): string | undefined {
   return mode === 'train' && platform ? `Platform ${platform}` : undefined;
 }
 
