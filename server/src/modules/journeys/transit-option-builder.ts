@@ -4,6 +4,7 @@ import { findWalkPath } from '../../routing/street/walking.js';
 import type { Journey, JourneyLeg, WalkLeg } from '../../routing/transit/journey.js';
 import type { LiveUpdates } from '../../routing/transit/live-updates.js';
 import { buildLegEndFields, describeStop, formatEpochSeconds, formatLegEnd, type LegEnd } from './leg-ends.js';
+import { getWalkProfile } from './mobility.js';
 import { buildRideLeg } from './ride-leg.js';
 import type { JourneyOption, JourneyPoint, JourneyRequest, Leg, Step } from './schemas.js';
 import type { TransitRegion } from './transit-planner.js';
@@ -59,7 +60,7 @@ export class TransitOptionBuilder {
   }
 
   private findWalkRoute(from: LegEnd, to: LegEnd, distanceM: number): WalkRoute {
-    const profile = this.request.stepFree ? 'stepFree' : 'walk';
+    const profile = getWalkProfile(this.request);
     const streetPath = findWalkPath(this.region.streetGraph, profile, from, to, distanceM + WALK_LENGTH_TOLERANCE_M);
     const path = streetPath ?? createStraightPath(from, to, distanceM);
     const arrival: Step = {

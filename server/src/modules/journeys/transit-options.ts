@@ -6,6 +6,7 @@ import { buildWalkingJourney, type Journey } from '../../routing/transit/journey
 import type { LiveUpdates } from '../../routing/transit/live-updates.js';
 import { computeWalkSeconds } from '../../routing/transit/routing-rules.js';
 import type { TransitQuery } from '../../routing/transit/transit-router.js';
+import { getMobility, getWalkProfile } from './mobility.js';
 import { decodeCursor, encodeCursor } from './page-cursor.js';
 import type { JourneyRequest, JourneyResponse } from './schemas.js';
 import { TransitOptionBuilder } from './transit-option-builder.js';
@@ -20,7 +21,6 @@ export interface TransitPlanInput {
 }
 
 const { maxOptionCount } = DOMAIN_RULES.journey;
-const WALKING_SPEEDS_MPS = { normal: 1.3, slow: 0.9 };
 /** A walk up to this long is always offered. A longer one is offered when it is not much worse than the best ride. */
 const SHORT_WALK_SECONDS = 20 * 60;
 const MAX_WALK_TO_RIDE_RATIO = 1.75;
@@ -31,13 +31,13 @@ export function planTransitOptions({ region, liveUpdates, request, whenMs, nowMs
   const planner = getTransitPlanner(region);
   const nowSeconds = Math.floor(nowMs / 1000);
   const cursor = request.cursor === undefined ? undefined : decodeCursor(request.cursor, nowSeconds);
-  const profile = request.stepFree ? 'stepFree' : 'walk';
+  const profile = getWalkProfile(request);
   const query: TransitQuery = {
     accessWalks: planner.findStopWalks('from', request.from, profile),
     egressWalks: planner.findStopWalks('to', request.to, profile),
     direction: request.whenType === 'depart' ? 'forward' : 'backward',
     time: cursor?.requestedTime ?? Math.floor(whenMs / 1000),
-    mobility: { walkingSpeedMps: WALKING_SPEEDS_MPS[request.walkingPace], isStepFree: request.stepFree },
+    mobility: getMobility(request),
     liveUpdates,
   };
   const walkingDistanceM = planner.findDirectWalkM(request.from, request.to, profile);

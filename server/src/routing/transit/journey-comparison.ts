@@ -7,10 +7,7 @@ const BOARDING_COST_SECONDS = 300;
 const TIME_GAIN_WEIGHT = 0.25;
 
 /** The inconvenience of a journey apart from its duration, in seconds. */
-export function computeEffortSeconds(
-  { rideCount, walkM }: Pick<Journey, 'rideCount' | 'walkM'>,
-  mobility: Mobility,
-): number {
+function computeEffortSeconds({ rideCount, walkM }: Journey, mobility: Mobility): number {
   return rideCount * BOARDING_COST_SECONDS + (walkM / mobility.walkingSpeedMps) * WALK_RELUCTANCE;
 }
 
@@ -55,9 +52,9 @@ export function selectUsefulJourneys(
   );
 }
 
-/** Returns the cost, in seconds, of a journey that can start at any time. */
+/** Returns the duration plus the effort of walking all the way. */
 export function computeWalkingCostSeconds(distanceM: number, mobility: Mobility): number {
-  return computeWalkSeconds(distanceM, mobility) + computeEffortSeconds({ rideCount: 0, walkM: distanceM }, mobility);
+  return Math.ceil(computeWalkSeconds(distanceM, mobility) * (1 + WALK_RELUCTANCE));
 }
 
 /** Walking can start at any time, so a journey must beat it on duration and effort alone. */

@@ -1,5 +1,5 @@
 import { SECONDS_PER_DAY } from './calendar.js';
-import { beatsWalking, selectUsefulJourneys } from './journey-comparison.js';
+import { beatsWalking, computeWalkingCostSeconds, selectUsefulJourneys } from './journey-comparison.js';
 import type { Journey } from './journey.js';
 import { MAX_SHIFT_SECONDS } from './stop-choice.js';
 import type { TransitQuery, TransitRouter } from './transit-router.js';
@@ -49,6 +49,7 @@ export function findPageJourneys(router: TransitRouter, query: TransitQuery, req
   const getOffset = (journey: Journey) => sign * (getPageTime(query, journey) - boundary.time);
   const meetsRequest = (journey: Journey) =>
     query.direction === 'forward' ? journey.departureTime >= query.time : journey.arrivalTime <= query.time;
+  const boundedQuery = { ...query, maxDurationSeconds: computeWalkingCostSeconds(walkingDistanceM, query.mobility) };
 
   let maxOffset =
     boundary.side === 'later' ? MAX_SEARCH_SECONDS : Math.min(MAX_SEARCH_SECONDS, boundary.time - request.minTime);
@@ -60,7 +61,7 @@ export function findPageJourneys(router: TransitRouter, query: TransitQuery, req
     const windowSeconds = estimateWindowSeconds(searchedOffset, journeys.length, journeyCount);
     const nextOffset = Math.min(searchedOffset + windowSeconds, maxOffset + MAX_SHIFT_SECONDS);
     const times = [searchedOffset, nextOffset].map((offset) => boundary.time + sign * offset);
-    const found = router.findWindowJourneys(query, { fromTime: Math.min(...times), toTime: Math.max(...times) });
+    const found = router.findWindowJourneys(boundedQuery, { fromTime: Math.min(...times), toTime: Math.max(...times) });
     searchedOffset = nextOffset;
 
     candidates.push(...found.filter((journey) => beatsWalking(journey, walkingDistanceM, query.mobility)));

@@ -1,14 +1,14 @@
 import { IndexSet } from './index-set.js';
+import type { Network } from './network.js';
 
 /** Later than any network time, with room to add a duration without overflow. */
 export const UNREACHED = 1_000_000_000;
 
-/**
- * For each key, the least value achieved with at most each number of rides. A value achieved in one round also holds
- * for the later ones, so setting it lowers theirs too.
- */
+/** For each key, the least value achieved with at most each number of rides. */
 export class RoundLabels {
   private readonly values: Int32Array;
+  /** Rounds that the search has not reached hold nothing yet, so that no time goes on keeping them up to date. */
+  private openLength = 0;
 
   constructor(
     private readonly keyCount: number,
@@ -17,31 +17,40 @@ export class RoundLabels {
     this.values = new Int32Array(keyCount * roundCount);
   }
 
+  reset(): void {
+    this.values.fill(UNREACHED, 0, this.keyCount);
+    this.openLength = this.keyCount;
+  }
+
+  /** A round that is reached for the first time starts with the values of the one before. */
+  openRound(round: number): void {
+    if (round * this.keyCount < this.openLength) return;
+    this.values.copyWithin(this.openLength, this.openLength - this.keyCount, this.openLength);
+    this.openLength += this.keyCount;
+  }
+
   get(round: number, key: number): number {
     return this.values[round * this.keyCount + key];
   }
 
+  /** A value achieved in one round also holds for the later ones. */
   lower(round: number, key: number, value: number): void {
-    const { values, keyCount } = this;
-    for (let index = round * keyCount + key; index < values.length && value < values[index]; index += keyCount) {
+    const { values, keyCount, openLength } = this;
+    for (let index = round * keyCount + key; index < openLength && value < values[index]; index += keyCount) {
       values[index] = value;
     }
   }
-
-  reset(): void {
-    this.values.fill(UNREACHED);
-  }
 }
 
-/** The memory of a search. A search is synchronous, so one instance serves each in turn. */
+/** The memory of a search on one network. A search is synchronous, so one instance serves each in turn. */
 export interface Labels {
   maxRides: number;
-  /** The most runs that a network may have. */
-  runCount: number;
   /** By node: the earliest that a vehicle gets there. */
   alightTimes: RoundLabels;
   /** By node: the earliest that a vehicle can be boarded there, after the walk and the margin of a change. */
   readyTimes: RoundLabels;
+  /** By node: the index of the first departure that has been tried. */
+  triedDepartures: RoundLabels;
   /** By run id: the first position from which the run, or an earlier run of its line, has been ridden. */
   boardedPositions: RoundLabels;
   /** By round: an arrival at the destination is only of use before this time. */
@@ -55,13 +64,13 @@ export interface Labels {
   readySegments: Int32Array;
 }
 
-export function createLabels(nodeCount: number, runCount: number, maxRides: number): Labels {
+export function createLabels({ nodeCount, lineIndexesByRunId }: Network, maxRides: number): Labels {
   return {
     maxRides,
-    runCount,
     alightTimes: new RoundLabels(nodeCount, maxRides + 1),
     readyTimes: new RoundLabels(nodeCount, maxRides + 1),
-    boardedPositions: new RoundLabels(runCount, maxRides + 1),
+    triedDepartures: new RoundLabels(nodeCount, maxRides + 1),
+    boardedPositions: new RoundLabels(lineIndexesByRunId.length, maxRides + 1),
     arrivalLimits: new Int32Array(maxRides + 1),
     egressDurations: new Int32Array(nodeCount),
     alightedNodes: new IndexSet(nodeCount),
@@ -71,10 +80,16 @@ export function createLabels(nodeCount: number, runCount: number, maxRides: numb
   };
 }
 
+export function openRound(labels: Labels, round: number): void {
+  for (const roundLabels of listRoundLabels(labels)) roundLabels.openRound(round);
+}
+
 export function resetLabels(labels: Labels): void {
-  labels.alightTimes.reset();
-  labels.readyTimes.reset();
-  labels.boardedPositions.reset();
+  for (const roundLabels of listRoundLabels(labels)) roundLabels.reset();
   labels.arrivalLimits.fill(UNREACHED);
   labels.egressDurations.fill(UNREACHED);
+}
+
+function listRoundLabels({ alightTimes, readyTimes, triedDepartures, boardedPositions }: Labels): RoundLabels[] {
+  return [alightTimes, readyTimes, triedDepartures, boardedPositions];
 }

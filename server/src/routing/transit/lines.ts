@@ -64,11 +64,11 @@ function createLine(runs: Run[], origin: number): Line {
 
 function writeRunTimes({ arrivals, departures }: Line, run: Run, firstIndex: number, origin: number): void {
   let index = firstIndex;
-  for (const datedTrip of run) {
-    const offset = datedTrip.origin - origin;
-    for (let call = 0; call < datedTrip.arrivalTimes.length; call++, index++) {
-      arrivals[index] = datedTrip.arrivalTimes[call] + offset;
-      departures[index] = datedTrip.departureTimes[call] + offset;
+  for (const { origin: tripOrigin, calls, arrivalTimes, departureTimes, firstTimeIndex } of run) {
+    const offset = tripOrigin - origin;
+    for (let call = 0; call < calls.nodes.length; call++, index++) {
+      arrivals[index] = arrivalTimes[firstTimeIndex + call] + offset;
+      departures[index] = departureTimes[firstTimeIndex + call] + offset;
     }
   }
 }

@@ -1,6 +1,6 @@
-import { resetLabels, UNREACHED, type Labels } from './labels.js';
+import { findFirstDeparture } from './departure-index.js';
+import { openRound, resetLabels, UNREACHED, type Labels } from './labels.js';
 import { getArrival, type Line } from './lines.js';
-import { findFirstDeparture } from './network.js';
 import type { Endpoint, SearchSpace } from './search-space.js';
 import { listStartTimes } from './start-times.js';
 import { NO_INDEX } from './timetable.js';
@@ -64,10 +64,11 @@ class RaptorSearch {
   searchFrom(startTime: number, origins: Endpoint[]): void {
     const { maxRides, readyNodes, alightedNodes } = this.labels;
     this.segments = [];
-    this.lowerArrivalLimits(0, startTime + this.query.rules.maxDurationSeconds + 1);
+    this.lowerArrivalLimits(0, startTime + this.query.maxDurationSeconds + 1);
     for (const { node, durationSeconds } of origins) this.markReady(0, node, startTime + durationSeconds, NO_INDEX);
 
     for (let round = 1; readyNodes.size > 0; round++) {
+      openRound(this.labels, round);
       const firstSegment = this.segments.length;
       for (let index = 0; index < readyNodes.size; index++) this.boardRuns(round, readyNodes.values[index]);
       readyNodes.clear();
@@ -83,46 +84,40 @@ class RaptorSearch {
     }
   }
 
-  /** Boards the first catchable run of each line at `node`. */
+  /** Tries the departures from `node` that have only now become catchable. */
   private boardRuns(round: number, node: number): void {
-    const { boardings, firstRunIds } = this.query.network;
-    const { firstDepartures, departures } = boardings;
-    const { readyTimes, readySegments, boardedPositions, arrivalLimits } = this.labels;
-    const readyTime = readyTimes.get(round - 1, node);
-    if (readyTime >= arrivalLimits[round]) return;
-
-    let lastMissedTime = -UNREACHED;
-    for (let boarding = boardings.firstIndexes[node]; boarding < boardings.firstIndexes[node + 1]; boarding++) {
-      const departure = findFirstDeparture(boardings, boarding, readyTime);
-      const runIndex = departure - firstDepartures[boarding];
-      if (runIndex > 0) lastMissedTime = Math.max(lastMissedTime, departures[departure - 1]);
-      if (departure === firstDepartures[boarding + 1] || departures[departure] >= arrivalLimits[round]) continue;
-      const lineIndex = boardings.lineIndexes[boarding];
-      const position = boardings.positions[boarding];
-      if (position < boardedPositions.get(round, firstRunIds[lineIndex] + runIndex)) {
-        this.addSegment(round, lineIndex, runIndex, position, readySegments[node]);
+    const { departures } = this.query.network;
+    const { firstIndexes, times, runIds, positions } = departures;
+    const { readyTimes, readySegments, triedDepartures, boardedPositions, arrivalLimits } = this.labels;
+    const first = findFirstDeparture(departures, node, readyTimes.get(round - 1, node));
+    const end = Math.min(triedDepartures.get(round, node), firstIndexes[node + 1]);
+    const arrivalLimit = arrivalLimits[round];
+    for (let index = first; index < end && times[index] < arrivalLimit; index++) {
+      if (positions[index] < boardedPositions.get(round, runIds[index])) {
+        this.addSegment(round, runIds[index], positions[index], readySegments[node]);
       }
     }
-    // Being ready sooner gains nothing unless it catches a run missed now, so only such a time counts as an improvement.
-    readyTimes.lower(round - 1, node, lastMissedTime + 1);
+    triedDepartures.lower(round, node, first);
+    // Being ready sooner gains nothing unless it catches the departure before, so only that counts as an improvement.
+    readyTimes.lower(round - 1, node, first > firstIndexes[node] ? times[first - 1] + 1 : -UNREACHED);
   }
 
   /** No run overtakes an earlier one of its line, so riding one makes the later ones useless from there on. */
-  private addSegment(
-    round: number,
-    lineIndex: number,
-    runIndex: number,
-    boardingPosition: number,
-    previousSegment: number,
-  ): void {
-    const { lines, firstRunIds } = this.query.network;
+  private addSegment(round: number, runId: number, boardingPosition: number, previousSegment: number): void {
+    const { lines, firstRunIds, lineIndexesByRunId } = this.query.network;
     const { boardedPositions } = this.labels;
+    const lineIndex = lineIndexesByRunId[runId];
     const line = lines[lineIndex];
-    let runId = firstRunIds[lineIndex] + runIndex;
     const lastPosition = Math.min(boardedPositions.get(round, runId), line.nodes.length - 1);
-    this.segments.push({ line, runIndex, boardingPosition, lastPosition, previousSegment });
-    for (; runId < firstRunIds[lineIndex + 1] && boardingPosition < boardedPositions.get(round, runId); runId++) {
-      boardedPositions.lower(round, runId, boardingPosition);
+    this.segments.push({
+      line,
+      runIndex: runId - firstRunIds[lineIndex],
+      boardingPosition,
+      lastPosition,
+      previousSegment,
+    });
+    for (let id = runId; id < firstRunIds[lineIndex + 1] && boardingPosition < boardedPositions.get(round, id); id++) {
+      boardedPositions.lower(round, id, boardingPosition);
     }
   }
 

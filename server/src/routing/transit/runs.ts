@@ -12,8 +12,10 @@ export interface DatedTrip {
   /** Epoch seconds that the times count from. */
   origin: number;
   calls: CallSequence;
+  /** The trip's times start at `firstTimeIndex` in these arrays. */
   arrivalTimes: Int32Array;
   departureTimes: Int32Array;
+  firstTimeIndex: number;
 }
 
 /**
@@ -80,29 +82,29 @@ function listDatedTrips(input: RunInput, serviceDate: ServiceDate): DatedTrip[] 
       serviceDate,
       origin,
       calls: liveTrip ? applySkippedStops(calls, liveTrip) : calls,
-      arrivalTimes: arrivalTimes.subarray(start, end),
-      departureTimes: departureTimes.subarray(start, end),
+      arrivalTimes,
+      departureTimes,
+      firstTimeIndex: start,
     });
   });
   return datedTrips;
 }
 
-export function getStartTime({ origin, departureTimes }: DatedTrip): number {
-  return origin + departureTimes[0];
+export function getStartTime({ origin, departureTimes, firstTimeIndex }: DatedTrip): number {
+  return origin + departureTimes[firstTimeIndex];
 }
 
 function getLayoverSeconds(from: DatedTrip, to: DatedTrip): number {
-  return getStartTime(to) - (from.origin + from.arrivalTimes[from.arrivalTimes.length - 1]);
+  return getStartTime(to) - (from.origin + from.arrivalTimes[from.firstTimeIndex + from.calls.nodes.length - 1]);
 }
 
 /** Maps a dated trip to the one that passengers can stay aboard for, by `block_id` or by `transfers.txt`. */
 function findContinuations(timetable: Timetable, datedTrips: DatedTrip[]): Map<DatedTrip, DatedTrip> {
   const continuations = new Map<DatedTrip, DatedTrip>();
   const lastTripsByBlock = new Map<string, DatedTrip>();
-  const sortedTrips = datedTrips.toSorted((a, b) => getStartTime(a) - getStartTime(b));
-  for (const next of sortedTrips) {
-    const { blockId } = timetable.trips[next.tripIndex];
-    if (blockId === undefined) continue;
+  const getBlockId = ({ tripIndex }: DatedTrip) => timetable.trips[tripIndex].blockId ?? '';
+  for (const next of datedTrips.filter(getBlockId).sort((a, b) => getStartTime(a) - getStartTime(b))) {
+    const blockId = getBlockId(next);
     const previous = lastTripsByBlock.get(blockId);
     if (previous && canStayAboard(timetable, previous, next)) continuations.set(previous, next);
     lastTripsByBlock.set(blockId, next);
@@ -110,7 +112,7 @@ function findContinuations(timetable: Timetable, datedTrips: DatedTrip[]): Map<D
 
   if (timetable.inSeatTransferRules.length === 0) return continuations;
   const datedTripsByIndex: DatedTrip[][] = timetable.trips.map(() => []);
-  for (const datedTrip of sortedTrips) datedTripsByIndex[datedTrip.tripIndex].push(datedTrip);
+  for (const datedTrip of datedTrips) datedTripsByIndex[datedTrip.tripIndex].push(datedTrip);
   for (const { fromTripIndex, toTripIndex, isAllowed } of timetable.inSeatTransferRules) {
     for (const previous of datedTripsByIndex[fromTripIndex]) {
       const next = datedTripsByIndex[toTripIndex].find((candidate) => getLayoverSeconds(previous, candidate) >= 0);

@@ -1,5 +1,4 @@
 import type { Network } from './network.js';
-import type { RoutingRules } from './routing-rules.js';
 import type { Transfers } from './transfers.js';
 
 /** A node where a journey can start or end, with the walk between it and the door. */
@@ -15,5 +14,5 @@ export interface SearchSpace {
   transfers: Transfers;
   origins: Endpoint[];
   destinations: Endpoint[];
-  rules: RoutingRules;
+  maxDurationSeconds: number;
 }

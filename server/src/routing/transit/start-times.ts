@@ -1,5 +1,5 @@
 import { getOrInsert } from '../../region/get-or-insert.js';
-import { findFirstDeparture } from './network.js';
+import { findFirstDeparture } from './departure-index.js';
 import type { Endpoint, SearchSpace } from './search-space.js';
 
 /**
@@ -7,18 +7,16 @@ import type { Endpoint, SearchSpace } from './search-space.js';
  * the origins where it does. A start between two of them catches nothing that the later one misses.
  */
 export function listStartTimes(
-  { network: { boardings }, origins }: SearchSpace,
+  { network: { departures }, origins }: SearchSpace,
   fromTime: number,
   toTime: number,
 ): [number, Endpoint[]][] {
   const originsByStartTime = new Map<number, Endpoint[]>();
   for (const origin of origins) {
     const { node, durationSeconds } = origin;
-    for (let boarding = boardings.firstIndexes[node]; boarding < boardings.firstIndexes[node + 1]; boarding++) {
-      const end = findFirstDeparture(boardings, boarding, toTime + durationSeconds);
-      for (let index = findFirstDeparture(boardings, boarding, fromTime + durationSeconds); index < end; index++) {
-        getOrInsert(originsByStartTime, boardings.departures[index] - durationSeconds, () => []).push(origin);
-      }
+    const end = findFirstDeparture(departures, node, toTime + durationSeconds);
+    for (let index = findFirstDeparture(departures, node, fromTime + durationSeconds); index < end; index++) {
+      getOrInsert(originsByStartTime, departures.times[index] - durationSeconds, () => []).push(origin);
     }
   }
   return [...originsByStartTime].sort((a, b) => b[0] - a[0]);

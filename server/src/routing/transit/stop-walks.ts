@@ -75,7 +75,7 @@ export class StopWalkFinder {
           stopIndex,
           distanceM: estimateWalkM(stop, stops[stopIndex]) ?? MAX_TRAIN_CHANGE_WALK_M,
         }));
-      return mergeWalks(platformWalks, walks).filter(({ stopIndex }) => stopIndex !== fromStopIndex);
+      return mergeWalks(walks, platformWalks).filter(({ stopIndex }) => stopIndex !== fromStopIndex);
     });
   }
 

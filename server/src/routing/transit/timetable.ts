@@ -59,6 +59,8 @@ export interface Trip {
   id: string;
   /** `trip_id` as in the feed, which GTFS-Realtime updates refer to. Runs of one frequency-based trip share it. */
   gtfsId: string;
+  /** `trip_id` values of identical trips of the same feed that the import merged into this one. */
+  duplicateGtfsIds?: string[];
   patternIndex: number;
   serviceIndex: number;
   /** `trip_headsign`, or the name of the last stop when the feed has none. */

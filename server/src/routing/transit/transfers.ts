@@ -1,5 +1,5 @@
 import { computeDistanceM } from '../../geo/index.js';
-import { computeFirstIndexes } from './network.js';
+import { computeFirstIndexes } from './grouping.js';
 import { computeWalkSeconds } from './routing-rules.js';
 import type { Footpaths, Mobility, RoutingRules, SearchDirection } from './routing-rules.js';
 import { listRuleStops, type StopNode, type StopNodes } from './stop-nodes.js';
