@@ -1,1 +1,2 @@
-export const TrackingScreen = () => null;
+export { ResumeJourneyBar } from './ResumeJourneyBar';
+export { TrackingScreen } from './TrackingScreen';

@@ -1,0 +1,44 @@
+import { describeDeparture } from '@/features/departures';
+import { formatPunctuality, type Leg } from '@/features/planner';
+import { formatTime } from '@/shared/time/format-time';
+
+import type { JourneyState } from '../progress/journey-state';
+import { getRideStatus, type RideStatus } from '../progress/ride-status';
+import type { TrackedLeg } from '../progress/tracked-route';
+
+export interface RideDeparture {
+  leg: Leg;
+  description: string;
+  /** "Due", "6 min" or "08:55". */
+  timeText: string;
+  /** "On time", "4 min late", "Scheduled", "Last known" or "Cancelled". */
+  statusText: string;
+  status: 'live' | 'scheduled' | 'cancelled';
+  spokenLabel: string;
+}
+
+function formatRideStatus(leg: Leg, { start, isLive }: RideStatus): string {
+  if (isLive) return formatPunctuality({ ...leg, start });
+  return formatTime(start) === formatTime(leg.scheduledStart ?? start) ? 'Scheduled' : 'Last known';
+}
+
+export function describeRideDeparture(ride: TrackedLeg, { statuses, nowMs }: JourneyState): RideDeparture {
+  const { leg } = ride;
+  const rideStatus = getRideStatus(statuses, ride);
+  const isCancelled = rideStatus.disruption === 'cancelled' || rideStatus.disruption === 'boardingStopSkipped';
+  const destination = leg.headsign ?? leg.toName;
+  const { status, timeText, dayText, spokenLabel } = describeDeparture(
+    {
+      mode: leg.mode === 'train' ? 'train' : 'bus',
+      routeNumber: leg.routeNumber ?? '',
+      destination,
+      scheduled: rideStatus.isLive ? (leg.scheduledStart ?? leg.start) : rideStatus.start,
+      expected: rideStatus.start,
+      isLive: rideStatus.isLive,
+      isCancelled,
+    },
+    nowMs,
+  );
+  const statusText = isCancelled ? 'Cancelled' : (dayText ?? formatRideStatus(leg, rideStatus));
+  return { leg, description: `to ${destination}`, timeText, statusText, status, spokenLabel };
+}
