@@ -28,9 +28,9 @@ function sendProblem(response: Response, status: 422 | 503): void {
 }
 
 /** Answers the API's routes with fixed JSON. `PUT /dev/switches` replaces the switches with its JSON body. */
-export function createFakeApi(mapDirectory: string): Express {
+export function createFakeApi(): Express {
   let switches: FakeApiSwitches = {};
-  const app = express().use(cors()).use('/dev/map', express.static(mapDirectory));
+  const app = express().use(cors()).use('/dev/map', express.static('assets/region'));
 
   app.put('/dev/switches', express.json({ type: () => true }), (request, response) => {
     switches = request.body ?? {};

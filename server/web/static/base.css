@@ -188,3 +188,12 @@ main {
     grid-template-columns: minmax(0, 1fr) 380px;
   }
 }
+@media (max-width: 420px) {
+  .site-header nav {
+    gap: 0;
+    font-size: 0.875rem;
+  }
+  .site-header nav a {
+    padding: 12px 10px;
+  }
+}
