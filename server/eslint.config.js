@@ -15,7 +15,11 @@ export default defineConfig(
   {
     files: ['src/**/*.ts'],
     plugins: { import: importPlugin },
-    settings: { ...importPlugin.flatConfigs.typescript.settings, 'import/resolver': { typescript: true } },
+    settings: {
+      ...importPlugin.flatConfigs.typescript.settings,
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: true },
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-extraneous-dependencies': ['error', { devDependencies: false }],

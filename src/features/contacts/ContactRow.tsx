@@ -16,21 +16,12 @@ export function ContactRow({ contact: { name, phone, email, hours } }: { contact
   const openOrExplain = (url: string, failureMessage: string) => openUrl(url).catch(() => showToast(failureMessage));
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1 py-3">
-      <View accessible role="group" aria-label={joinSpokenParts(name, phone, email, hours)} className="grow basis-44">
-        <Text variant="strong">{name}</Text>
-        {[phone, email].filter(Boolean).map((detail) => (
-          <Text key={detail} variant="supporting" selectable>
-            {detail}
-          </Text>
-        ))}
-        {hours ? (
-          <Text variant="caption" className="pt-1">
-            {hours}
-          </Text>
-        ) : null}
-      </View>
-      <View className="flex-row gap-2">
+    <View className="py-3">
+      <View className="flex-row items-center gap-2">
+        <View accessible role="group" aria-label={joinSpokenParts(name, hours)} className="flex-1">
+          <Text variant="strong">{name}</Text>
+          {hours ? <Text variant="supporting">{hours}</Text> : null}
+        </View>
         {email ? (
           <IconButton
             icon="mail-outline"
@@ -47,6 +38,13 @@ export function ContactRow({ contact: { name, phone, email, hours } }: { contact
             onPress={() => openOrExplain(buildPhoneUrl(phone), `This device can't make calls. Dial ${phone}.`)}
           />
         ) : null}
+      </View>
+      <View className="flex-row flex-wrap gap-x-3 pt-1">
+        {[phone, email].filter(Boolean).map((detail) => (
+          <Text key={detail} variant="supporting" color="foreground" className="max-w-full" selectable>
+            {detail}
+          </Text>
+        ))}
       </View>
     </View>
   );

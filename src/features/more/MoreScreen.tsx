@@ -18,7 +18,7 @@ export function MoreScreen() {
           <ListRow
             icon="person-outline"
             title="Account"
-            subtitle={session?.email ?? 'Sign in to book trips and report damage'}
+            subtitle={session?.email ?? 'Sign in for bookings and reports'}
             onPress={() => navigation.navigate('Account')}
           />
           <ListRow
