@@ -24,7 +24,9 @@ export function describeStop({ timetable, stopsById }: TransitRegion, stopIndex:
 }
 
 export function formatLegEnd({ name, stopLabel }: LegEnd): string {
-  return stopLabel ? `${name} (${stopLabel})` : name;
+  // "Queensway Q5" already says "Stand Q5".
+  const addsToName = stopLabel && !name.endsWith(stopLabel.replace(/^Stand /, ' '));
+  return addsToName ? `${name} (${stopLabel})` : name;
 }
 
 export function formatEpochSeconds(epochSeconds: number): string {

@@ -10,8 +10,10 @@ import type { JourneyPoint } from './schemas.js';
 
 export type TransitRegion = Pick<Region, 'timetable' | 'streetGraph' | 'transitLinks' | 'stopsById'>;
 
-/** The first radius is a normal walk to a bus. The second is for a place with no stop inside the first. */
-const ACCESS_RADII_M = [1000, 2500];
+const ACCESS_RADIUS_M = 1000;
+/** Where there are few stops, those nearest may have only a bus a day, so the walk may be longer. */
+const RURAL_ACCESS_RADIUS_M = 2500;
+const MIN_ACCESS_STOP_COUNT = 4;
 const MAX_DIRECT_WALK_M = 3200;
 
 const plannersByRegion = new WeakMap<TransitRegion, TransitPlanner>();
@@ -40,11 +42,12 @@ export class TransitPlanner {
   findStopWalks(field: 'from' | 'to', point: JourneyPoint, profile: WalkProfile): StopWalk[] {
     const finder = this.walkFinders[profile];
     const ownWalks = this.listOwnStops(field, point).map((stopIndex) => ({ stopIndex, distanceM: 0 }));
-    for (const radiusM of ACCESS_RADII_M) {
-      const walks = mergeWalks(ownWalks, finder.findWalks(point, radiusM, ownWalks[0]?.stopIndex));
-      if (walks.length > 0) return walks;
-    }
-    if (finder.hasStreetNearby(point)) return [];
+    const findWalks = (radiusM: number) =>
+      mergeWalks(ownWalks, finder.findWalks(point, radiusM, ownWalks[0]?.stopIndex));
+    const nearWalks = findWalks(ACCESS_RADIUS_M);
+    const walks =
+      ownWalks.length > 0 || nearWalks.length >= MIN_ACCESS_STOP_COUNT ? nearWalks : findWalks(RURAL_ACCESS_RADIUS_M);
+    if (walks.length > 0 || finder.hasStreetNearby(point)) return walks;
     throw createRuleError(field, 'no_street_nearby', `${field} has no street or stop near it`);
   }
 

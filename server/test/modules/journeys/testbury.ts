@@ -11,6 +11,8 @@ export const POINTS = {
   westBank: { label: 'West Bank', lat: 52.01, lon: -1.5013 },
   /** At the top of steps that lead down to Market. The step-free way is along Ramp Lane. */
   terrace: { label: 'Terrace', lat: 51.999, lon: -1.5 },
+  /** At the east end of Station Road, 2.1 km from the nearest bus stop. */
+  farm: { label: 'Farm', lat: 52, lon: -1.47 },
   moor: { label: 'Moor', lat: 52.045, lon: -1.455 },
   market: { label: 'Market', lat: 52, lon: -1.5001, stopId: 'A' },
   hospital: { label: 'Hospital', lat: 52.02, lon: -1.5001, stopId: 'C' },
@@ -22,6 +24,8 @@ const EXTRA_STREETS = `
   <node id="10" lat="52.020" lon="-1.5013"/>
   <node id="11" lat="52.008" lon="-1.5013"/>
   <way id="10"><nd ref="3"/><nd ref="10"/><nd ref="11"/><tag k="highway" v="residential"/><tag k="name" v="West Bank"/></way>
+  <node id="15" lat="52.000" lon="-1.470"/>
+  <way id="15"><nd ref="4"/><nd ref="15"/><tag k="highway" v="unclassified"/></way>
   <node id="20" lat="51.999" lon="-1.500"/>
   <node id="21" lat="51.998" lon="-1.497"/>
   <way id="20"><nd ref="1"/><nd ref="20"/><tag k="highway" v="steps"/></way>

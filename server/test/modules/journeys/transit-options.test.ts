@@ -105,6 +105,13 @@ describe('walking', () => {
     expect(walk).toMatchObject({ toStopId: 'C', distanceM: expect.closeTo(1200, -2), isStraightLine: false });
   });
 
+  test('goes beyond 1 km to a stop when there are few nearer', () => {
+    expect(planFirstRide({ from: POINTS.farm }).legs[0]).toMatchObject({
+      toStopId: 'A',
+      distanceM: expect.closeTo(2060, -2),
+    });
+  });
+
   test('takes longer at a slow pace', () => {
     expect(planFirstRide({ walkingPace: 'slow' }).departAt).toBe('2027-01-12T07:57:20.000Z');
   });
