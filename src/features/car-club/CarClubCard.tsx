@@ -13,7 +13,8 @@ import type { CarClub } from './api';
 import { useCarClub } from './useCarClub';
 import { CARS_UNAVAILABLE_MESSAGE, createVehiclePin, sortByDistance } from './vehicle-presentation';
 
-const FRAMED_VEHICLE_COUNT = 2;
+/** The traveller and the nearest car, or else the two cars nearest the region's centre. */
+const FRAMED_POINT_COUNT = 2;
 
 /** The car club's entry on the Services hub. */
 export function CarClubCard({ onPress }: { onPress(): void }) {
@@ -25,7 +26,7 @@ export function CarClubCard({ onPress }: { onPress(): void }) {
   const availableVehicles = sortByDistance(vehicles ?? [], position ?? center).filter(
     ({ vehicle }) => vehicle.available,
   );
-  const framedVehicles = availableVehicles.slice(0, FRAMED_VEHICLE_COUNT).map(({ vehicle }) => vehicle);
+  const points = [...(position ? [position] : []), ...availableVehicles.map(({ vehicle }) => vehicle)];
   const nearestDistanceM = position && availableVehicles[0]?.distanceM;
   const formatSummary = (formatLength: typeof formatDistance) =>
     nearestDistanceM === undefined
@@ -38,13 +39,14 @@ export function CarClubCard({ onPress }: { onPress(): void }) {
       accessibilityLabel={joinSpokenParts('Car club', formatSummary(formatSpokenDistance))}
       onPress={onPress}
     >
-      <View aria-hidden className="h-32">
+      <View aria-hidden className="h-36">
         <MapView
           accessibilityLabel="Map of car club cars"
           isInteractive={false}
           pins={pins}
           userPosition={position}
-          camera={{ fit: position ? [position, ...framedVehicles] : framedVehicles }}
+          camera={{ fit: points.slice(0, FRAMED_POINT_COUNT) }}
+          padding={{ bottom: 12 }}
         />
       </View>
       <View className="flex-row items-center gap-3 px-4 py-3">

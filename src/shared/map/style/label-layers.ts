@@ -77,6 +77,12 @@ export function createPointLabelLayers(colors: StyleColors): SymbolLayerSpecific
   const landmark = { 'text-size': interpolateByZoom({ 13: 11, 17: 12.5 }), 'text-max-width': 7, 'text-padding': 10 };
   const italicLandmark = { ...landmark, 'text-font': FONTS.italic };
   const district = { 'text-font': FONTS.medium, 'text-transform': 'uppercase', 'text-letter-spacing': 0.12 } as const;
+  // Raised above its point, where a centred pin or position would cover it.
+  const settlement: LabelStyle['layout'] = {
+    'text-font': FONTS.serif,
+    'text-anchor': 'bottom',
+    'text-offset': [0, -0.5],
+  };
   const styles: LabelStyle[] = [
     {
       id: 'site-label',
@@ -130,14 +136,14 @@ export function createPointLabelLayers(colors: StyleColors): SymbolLayerSpecific
       classes: ['town'],
       color: colors.placeText,
       maxZoom: 14.5,
-      layout: { 'text-font': FONTS.serif, 'text-size': interpolateByZoom({ 8: 14, 11: 19, 14: 26 }) },
+      layout: { ...settlement, 'text-size': interpolateByZoom({ 8: 14, 11: 19, 14: 26 }) },
     },
     {
       id: 'city-label',
       classes: ['city'],
       color: colors.placeText,
       maxZoom: 13.5,
-      layout: { 'text-font': FONTS.serif, 'text-size': interpolateByZoom({ 8: 17, 13: 30 }) },
+      layout: { ...settlement, 'text-size': interpolateByZoom({ 8: 17, 13: 30 }) },
     },
   ];
   return styles.map((style) => createLabelLayer('point_label', style, colors));
