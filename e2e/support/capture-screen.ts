@@ -3,6 +3,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { waitForMap } from './map';
+
 const VARIANTS = {
   light: { colorScheme: 'light', width: 390, height: 844, hasLargeText: false },
   dark: { colorScheme: 'dark', width: 390, height: 844, hasLargeText: false },
@@ -23,7 +25,7 @@ async function applyVariant(page: Page, { colorScheme, width, height, hasLargeTe
   await page.evaluate((changes) => window.updateDeviceSettings(changes), { hasLargeText });
 }
 
-/** Map tiles and sheets give no signal when they finish, so this waits for two identical frames. */
+/** Sheets give no signal when they stop moving, so this waits for two identical frames. */
 async function captureSettledFrame(page: Page, filePath: string) {
   let previousFrame: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
@@ -46,6 +48,7 @@ export async function captureScreen(page: Page, name: string) {
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     if (!SELECTED_VARIANT_NAMES.includes(variantName)) continue;
     await applyVariant(page, variant);
+    if (await page.getByTestId('map').filter({ visible: true }).count()) await waitForMap(page);
     await captureSettledFrame(page, path.join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`));
     expect.soft(await listAccessibilityViolations(page), `axe violations on ${name}.${variantName}`).toEqual([]);
   }

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { ResumeJourneyBar } from '@/features/tracking';
+
 import type { ScreenParams, TabParams, TabRootParams } from './routes';
 import { DETAIL_SCREENS, FULL_SCREENS, TAB_ROOT_SCREENS, type ScreenTable } from './screens';
 import { TabBar } from './TabBar';
@@ -35,7 +37,16 @@ function TabStack({ rootName }: { rootName: keyof TabRootParams }) {
 
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} backBehavior="history" tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      backBehavior="history"
+      tabBar={(props) => (
+        <>
+          <ResumeJourneyBar />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       {TAB_NAMES.map((name) => (
         <Tab.Screen key={name} name={`${name}Tab`} options={{ title: name }}>
           {() => <TabStack rootName={name} />}

@@ -70,7 +70,7 @@ export function PointPickerScreen({ route }: ScreenProps<'PointPicker'>) {
         style={{ marginTop: -RADII.sheet, paddingBottom: insets.bottom + 12, boxShadow: SHADOWS.sheet }}
       >
         <Text variant="label">{title}</Text>
-        {/* Single lines keep the panel's height, and so the map's centre, from changing with the name. */}
+        {/* A single line keeps the panel's height, and so the map's centre, from changing with the name. */}
         <Text
           variant="title"
           role="heading"
@@ -79,8 +79,8 @@ export function PointPickerScreen({ route }: ScreenProps<'PointPicker'>) {
         >
           {isLoading ? 'Finding this place' : heading}
         </Text>
-        <Text variant="supporting" numberOfLines={1}>
-          {isInside ? 'Drag or tap the map to move the pin' : `Move the pin inside ${region.name}`}
+        <Text variant="supporting">
+          {isInside ? 'Drag or tap the map to move the pin' : 'Move the pin back inside the area'}
         </Text>
         <Button
           label="Use this point"

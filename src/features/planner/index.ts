@@ -1,7 +1,8 @@
 export { RouteDetailScreen } from './detail/RouteDetailScreen';
 export { buildJourneyOverlay, getLegColor } from './journey-overlay';
-export { formatLegOrigin, formatRideName, getLegRoute, isRide } from './legs';
+export { formatLegOrigin, formatPunctuality, formatRideName, getLegRoute, isRide } from './legs';
 export { ManeuverIcon } from './ManeuverIcon';
 export { PlanScreen } from './plan/PlanScreen';
 export { ResultsMapScreen } from './results/ResultsMapScreen';
 export { ResultsScreen } from './results/ResultsScreen';
+export type * from './types';

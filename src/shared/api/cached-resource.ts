@@ -52,6 +52,11 @@ export async function revalidateResource<Data>(
     validateStatus: (status) => status === 200 || status === 304,
   });
 
+  // A Wi-Fi sign-in page also answers 200, and must not replace the stored copy.
+  if (response.status === 200 && typeof response.data !== 'object') {
+    throw new Error(`The response to GET ${resource.path} is not a JSON object`);
+  }
+
   const entry: CacheEntry<Data> =
     response.status === 304 && storedEntry
       ? { ...storedEntry, updatedAtMs: Date.now() }

@@ -39,11 +39,12 @@ export function ScreenHeader({ title, subtitle, trailing }: HeaderProps) {
     <View className="flex-row items-center gap-3 px-5 py-3">
       <BackButton />
       <View className="flex-1">
-        <Text variant="title" role="heading" numberOfLines={2}>
+        {/* The padding keeps descenders from being clipped. */}
+        <Text variant="title" role="heading" numberOfLines={2} className="-mb-1 pb-1">
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="supporting" numberOfLines={2}>
+          <Text variant="supporting" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}

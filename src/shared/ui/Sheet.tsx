@@ -6,7 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePlatform } from '../platform/PlatformProvider';
 import { IconButton } from './IconButton';
-import { SHEET_ACCESSIBILITY_PROPS, SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
+import {
+  SHEET_ACCESSIBILITY_PROPS,
+  SHEET_HANDLE_HEIGHT,
+  SheetBackdrop,
+  SheetBackground,
+  SheetHandle,
+} from './sheet-parts';
 import { SheetDialog, useOpenSheetId } from './SheetHost';
 import { Text } from './Text';
 
@@ -39,7 +45,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
   const { moveAccessibilityFocus } = usePlatform();
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const maxHeight = useWindowDimensions().height * maxHeightFraction;
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<View>(null);
   const hasFocusedTitle = useRef(false);
@@ -55,9 +61,8 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
     return () => subscription.remove();
   }, [onClose]);
 
-  function handleChange(index: number, position: number) {
+  function handleChange(index: number) {
     if (index < 0) return;
-    props.onHeightChange?.(windowHeight - insets.top - position);
     if (titleRef.current && !hasFocusedTitle.current) moveAccessibilityFocus(titleRef.current);
     hasFocusedTitle.current = true;
   }
@@ -67,7 +72,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
       ref={modalRef}
       {...SHEET_ACCESSIBILITY_PROPS}
       topInset={insets.top}
-      maxDynamicContentSize={windowHeight * maxHeightFraction}
+      maxDynamicContentSize={maxHeight}
       keyboardBlurBehavior="restore"
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -83,6 +88,9 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
             sheetId={sheetId}
             aria-label={title}
             onAccessibilityEscape={onClose}
+            onLayout={({ nativeEvent: { layout } }) =>
+              props.onHeightChange?.(Math.min(layout.height + SHEET_HANDLE_HEIGHT, maxHeight))
+            }
             className="gap-3 px-5"
             style={{ paddingBottom: insets.bottom + 16 }}
           >

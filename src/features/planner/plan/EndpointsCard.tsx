@@ -37,11 +37,7 @@ export function EndpointsCard({ endpoints, onChoose, onSwap }: EndpointsCardProp
         </View>
         <View className="flex-1">
           <Text variant="label">{label}</Text>
-          <Text
-            variant={text ? 'strong' : 'body'}
-            color={text ? 'foreground' : 'foreground-secondary'}
-            numberOfLines={2}
-          >
+          <Text variant={text ? 'strong' : 'body'} color={text ? 'foreground' : 'foreground-secondary'}>
             {text ?? placeholder}
           </Text>
         </View>
