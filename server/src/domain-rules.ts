@@ -1,9 +1,12 @@
+import { DEPARTURE_RULES } from './modules/live/rules.js';
+
 /**
  * Limits that the server enforces and the app's forms repeat. `npm run generate` publishes them in openapi.json and
  * writes them into the app, so each value is declared only here.
  */
 export const DOMAIN_RULES = {
   journey: { minSeparationM: 50, maxPastMinutes: 60, maxFutureDays: 60, maxOptionCount: 6 },
+  departures: DEPARTURE_RULES,
   search: { maxQueryLength: 100 },
   signIn: { codeLength: 6, codeLifetimeMinutes: 10, maxEmailLength: 254 },
   profile: { maxNameLength: 100, maxAddressLength: 200, maxMobilityNeedsLength: 500 },
