@@ -22,6 +22,11 @@ test('search and route timetable', async ({ app, page }) => {
   await captureScreen(page, 'route-timetable-trip');
 
   await app.pressButton('Back');
+  await searchTimetables(app, page, 'Wren Valley');
+  await app.pressButton(/^Train,/);
+  await captureScreen(page, 'route-timetable-train');
+
+  await app.pressButton('Back');
   await searchTimetables(app, page, 'S7');
   await app.pressButton(/^Bus S7,/);
   await captureScreen(page, 'route-timetable-school');

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { formatStopDirection, formatStopLabel, StarButton, STOP_TYPE_NAMES, type Stop } from '@/features/stops';
-import { DEPARTURE_RULES } from './departure-rules';
+import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import { computeDistanceM, type Coordinate } from '@/shared/geo/coordinate';
 import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
 import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
@@ -29,7 +29,7 @@ interface StopBoardsProps {
 /** A card of next departures for each stop. */
 export function StopBoards({ stops, hasFallbackBanner = true, ...props }: StopBoardsProps) {
   const batches = useMemo(() => {
-    const batchSize = DEPARTURE_RULES.maxStopCount;
+    const batchSize = DOMAIN_RULES.departures.maxStopCount;
     return Array.from({ length: Math.ceil(stops.length / batchSize) }, (_, index) =>
       stops.slice(index * batchSize, (index + 1) * batchSize),
     );

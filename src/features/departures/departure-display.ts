@@ -1,11 +1,11 @@
-import { DEPARTURE_RULES } from './departure-rules';
+import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import { joinSpokenParts } from '@/shared/text/join-parts';
 import { formatLongDate, formatRelativeDate, formatSpokenDuration, formatTime } from '@/shared/time/format-time';
 import { addDays, getLondonDate, HOUR_MS, MINUTE_MS } from '@/shared/time/london-time';
 
 import type { Departure } from './types';
 
-export const GRACE_MS = DEPARTURE_RULES.graceSeconds * 1000;
+export const GRACE_MS = DOMAIN_RULES.departures.graceSeconds * 1000;
 
 /** What a departure's display depends on; a journey's leg can supply it too. */
 type DisplayedDeparture = Pick<

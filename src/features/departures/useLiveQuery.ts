@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type QueryFunction, type SkipToken } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { DEPARTURE_RULES } from './departure-rules';
+import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import { useIsOnline } from '@/shared/api/useIsOnline';
 import { useNow } from '@/shared/time/useNow';
 
@@ -12,7 +12,7 @@ const REFRESH_INTERVAL_MS = 60_000;
 const CLOCK_INTERVAL_MS = 5_000;
 /** With poor reception, the timetable is shown after this long instead of a skeleton. */
 const SLOW_RESPONSE_MS = 1_500;
-const MAX_RESPONSE_AGE_MS = DEPARTURE_RULES.maxLiveAgeSeconds * 1000;
+const MAX_RESPONSE_AGE_MS = DOMAIN_RULES.departures.maxLiveAgeSeconds * 1000;
 
 /** Why the timetable stands in for live times. */
 export type FallbackReason = 'offline' | 'failed' | 'waiting';
