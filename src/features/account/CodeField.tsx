@@ -18,6 +18,13 @@ export function CodeField({ value, error, onChange }: CodeFieldProps) {
   const activeIndex = Math.min(value.length, codeLength - 1);
   const label = `${codeLength}-digit code`;
 
+  function changeText(text: string) {
+    const digits = text.replace(/\D/g, '');
+    // Typing or pasting after a complete code starts a new one.
+    const isRestart = value.length === codeLength && digits.length > codeLength && digits.startsWith(value);
+    onChange((isRestart ? digits.slice(codeLength) : digits).slice(0, codeLength));
+  }
+
   return (
     <Field label={label} error={error}>
       <View>
@@ -40,7 +47,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps) {
           accessibilityHint={error}
           value={value}
           // No maxLength: it would cut a pasted "123 456" before the space is removed.
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, codeLength))}
+          onChangeText={changeText}
           autoFocus
           autoComplete="one-time-code"
           inputMode="numeric"

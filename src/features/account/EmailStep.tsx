@@ -4,9 +4,10 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { useAppNavigation } from '@/navigation/routes';
 import { getErrorMessage } from '@/shared/api/api-error';
+import { apiClient } from '@/shared/api/client';
 import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
+import { usePlatform } from '@/shared/platform/PlatformProvider';
 import { Banner, Button, FormTextField, Screen, ScreenHeader, Text } from '@/shared/ui';
 
 import { requestSignInCode } from './api';
@@ -22,7 +23,7 @@ const formSchema = z.object({
 });
 
 export function EmailStep({ initialEmail, onCodeSent }: { initialEmail: string; onCodeSent(email: string): void }) {
-  const navigation = useAppNavigation();
+  const { openInAppBrowser } = usePlatform();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
@@ -64,7 +65,7 @@ export function EmailStep({ initialEmail, onCodeSent }: { initialEmail: string; 
         variant="link"
         label="How we use your details"
         className="self-start"
-        onPress={() => navigation.navigate('Information', { topic: 'privacy' })}
+        onPress={() => openInAppBrowser(apiClient.getUri({ url: '/privacy' }))}
       />
     </Screen>
   );

@@ -15,6 +15,7 @@ import {
   DividedList,
   ListRow,
   QueryView,
+  RefreshButton,
   Screen,
   ScreenHeader,
   showToast,
@@ -48,7 +49,16 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
       title="Sign in to see this booking"
       message="Use the e-mail address you booked with."
     >
-      <Screen header={<ScreenHeader title={TITLE} subtitle="Community transport" />} onRefresh={query.refetch}>
+      <Screen
+        header={
+          <ScreenHeader
+            title={TITLE}
+            subtitle="Community transport"
+            trailing={<RefreshButton onRefresh={query.refetch} />}
+          />
+        }
+        onRefresh={query.refetch}
+      >
         <QueryView query={query}>
           {() =>
             booking ? (

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { useAccountResource } from '@/features/account';
 import { useAppNavigation } from '@/navigation/routes';
-import { useIsOnline } from '@/shared/api/useIsOnline';
 import { useNow } from '@/shared/time/useNow';
 import {
   Button,
@@ -28,7 +27,6 @@ const MAX_PAST_BOOKING_COUNT = 30;
 export function MyBookings() {
   const navigation = useAppNavigation();
   const query = useAccountResource('bookings');
-  const isOnline = useIsOnline();
   const nowMs = useNow();
   const updatedStamp = useUpdatedStamp(query.updatedAtMs);
   const { upcoming, past } = groupBookings(query.data?.bookings ?? [], nowMs);
@@ -57,7 +55,7 @@ export function MyBookings() {
         <ScreenHeader
           title="My bookings"
           subtitle={updatedStamp}
-          trailing={isOnline && <RefreshButton onRefresh={query.refetch} />}
+          trailing={<RefreshButton onRefresh={query.refetch} />}
         />
       }
       footer={<Button icon="add" label="New booking" onPress={() => navigation.navigate('NewBooking')} />}

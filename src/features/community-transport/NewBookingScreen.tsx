@@ -19,6 +19,7 @@ import {
   Text,
   useDiscardConfirmation,
 } from '@/shared/ui';
+import { FormErrorSummary } from '@/shared/ui/FormErrorSummary';
 
 import { createBooking } from './api';
 import { bookingFormSchema, createBookingDefaults } from './booking-form';
@@ -112,6 +113,7 @@ function BookingForm({ templateBookingId }: { templateBookingId: string | undefi
           ) : (
             <CancellationNotice date={date} nowMs={nowMs} />
           )}
+          <FormErrorSummary formState={formState} />
           <Button label="Request trip" isLoading={isPending} onPress={submitForm} />
         </>
       }

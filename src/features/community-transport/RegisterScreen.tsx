@@ -46,7 +46,9 @@ function RegistrationForm({ profile, nextScreen }: { profile: Schema<'UserProfil
   const [isEditing] = useState(profile.ctRegistered);
   const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(registrationFormSchema),
-    defaultValues: createRegistrationDefaults(profile),
+    // The cached profile is shown first; a newer one from the server replaces the fields that are not edited.
+    values: createRegistrationDefaults(profile),
+    resetOptions: { keepDirtyValues: true },
     mode: 'onTouched',
   });
 

@@ -61,6 +61,15 @@ test('a refused code shows "Code not valid"', async () => {
   expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
+test('a code pasted after a refused one replaces it', async () => {
+  const { api } = await openSignIn({ 'POST /auth/verify': replyWithProblem(422, 'invalid_code') });
+  await completeSignIn();
+
+  await enterText('6-digit code', '123456' + '654321');
+
+  expect(api.getRequests('POST /auth/verify').at(-1)?.body.code).toBe('654321');
+});
+
 test('an unreachable server offers a retry with the same code', async () => {
   const { api } = await openSignIn({ 'POST /auth/verify': undefined });
   await completeSignIn();
@@ -80,4 +89,12 @@ test('a failure to send the e-mail keeps the address for a retry', async () => {
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('megan@example.com');
+});
+
+test('the privacy notice opens in the in-app browser', async () => {
+  const { platform } = await openSignIn();
+
+  await pressButton('How we use your details');
+
+  expect(platform.openInAppBrowser).toHaveBeenCalledWith(expect.stringMatching(/\/privacy$/));
 });

@@ -130,6 +130,16 @@ describe('cancelling', () => {
   });
 });
 
+test("My bookings shows the council's answer when it comes back into view", async () => {
+  const { api } = await openAsRegistered('CommunityTransport');
+  await pressButton(/^Your details/);
+  api.stub({ 'GET /ct/bookings': { bookings: [buildBooking({ status: 'declined' })] } });
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /To Civic Centre, Declined/ })).toBeOnTheScreen();
+});
+
 test('My bookings shows the saved list after a restart offline', async () => {
   const { platform, unmount } = await openAsRegistered('CommunityTransport');
   unmount();

@@ -6,6 +6,7 @@ import {
   enterText,
   pressButton,
   REGISTERED_PROFILE,
+  settleApp,
   UNREGISTERED_PROFILE,
 } from '@test/support/accounts';
 import { getCurrentRoute } from '@test/support/render';
@@ -64,6 +65,19 @@ test('a registered traveller edits the stored details, with the phone number in 
   await openAsRegistered('Register');
 
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('07400 123456');
+});
+
+test('a newer profile replaces only the fields that are not edited', async () => {
+  const { api, platform } = await openAsRegistered('Register');
+  await enterText('Full name', 'Megan Hart');
+  api.stub({ 'GET /me': { ...REGISTERED_PROFILE, homeAddress: '2 Mill Lane' } });
+
+  platform.setOnline(false);
+  platform.setOnline(true);
+  await settleApp();
+
+  expect(screen.getByLabelText('Home address')).toHaveDisplayValue('2 Mill Lane');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Megan Hart');
 });
 
 test('saving goes back without asking to discard', async () => {

@@ -66,6 +66,7 @@ test('an empty form names everything that is missing', async () => {
     "Choose what's wrong",
     'Describe it in at least 10 characters',
     'Add at least one photo',
+    'Check the 4 marked answers above',
   ]) {
     expect(screen.getByText(message)).toBeOnTheScreen();
   }

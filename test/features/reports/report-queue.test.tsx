@@ -140,7 +140,7 @@ test('a refused report keeps its message, is not retried and does not block late
   await startApp(platform, 'MyReports');
   await advanceTime(120_000);
 
-  expect(screen.getByRole('button', { name: /^Shelter, Not sent.*photos couldn't be read/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Shelter, Not sent.*photo couldn't be read/ })).toBeOnTheScreen();
   expect(server.api.getRequests('POST /reports/refused/photos')).toHaveLength(1);
   expect(listSubmittedIds()).toEqual(['later']);
 });

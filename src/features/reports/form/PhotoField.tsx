@@ -96,7 +96,7 @@ export function PhotoField({ photos, error, onChange }: PhotoFieldProps) {
       {allowedSources?.length === 0 && (
         <Banner
           icon="camera-outline"
-          message="Allow the camera or your photos in Settings to add a photo."
+          message="Allow the camera or your photos to add one."
           action={{ label: 'Open settings', onPress: openSettings }}
         />
       )}

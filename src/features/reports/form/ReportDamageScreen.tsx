@@ -24,6 +24,7 @@ import {
   SkeletonRows,
   useDiscardConfirmation,
 } from '@/shared/ui';
+import { FormErrorSummary } from '@/shared/ui/FormErrorSummary';
 
 import type { QueuedReport, ReportDraft } from '../queue/report-queue';
 import { useReportQueue } from '../queue/ReportQueueProvider';
@@ -97,6 +98,7 @@ function ReportForm({ stopId, editedReport }: { stopId?: string; editedReport?: 
           {saving.isError && (
             <Banner tone="error" message="We couldn't save your report. Check that your phone has free space." />
           )}
+          <FormErrorSummary formState={formState} />
           <Button label="Send report" isLoading={saving.isPending} onPress={submitForm} />
         </>
       }

@@ -1,6 +1,5 @@
 import { SignInGate } from '@/features/account';
 import { useAppNavigation } from '@/navigation/routes';
-import { useIsOnline } from '@/shared/api/useIsOnline';
 import { useNow } from '@/shared/time/useNow';
 import { Button, QueryView, RefreshButton, Screen, ScreenHeader, StateCard, useUpdatedStamp } from '@/shared/ui';
 import { StaleBanner } from '@/shared/ui/StaleBanner';
@@ -29,7 +28,6 @@ function ReportList() {
   const navigation = useAppNavigation();
   const { items, query } = useReportItems();
   const { sendingReportId } = useReportQueue();
-  const isOnline = useIsOnline();
   const nowMs = useNow();
   const updatedStamp = useUpdatedStamp(query.updatedAtMs);
   const pendingCount = items.filter(({ status }) => status === 'pending').length;
@@ -38,11 +36,7 @@ function ReportList() {
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={TITLE}
-          subtitle={updatedStamp}
-          trailing={isOnline && <RefreshButton onRefresh={query.refetch} />}
-        />
+        <ScreenHeader title={TITLE} subtitle={updatedStamp} trailing={<RefreshButton onRefresh={query.refetch} />} />
       }
       onRefresh={query.refetch}
     >

@@ -10,6 +10,7 @@ import { CATEGORY_LABELS } from '../report-categories';
 import { ReportPhoto } from '../ReportPhoto';
 import { STATUS_STYLES, type ItemStatus, type ReportItem } from './report-items';
 
+const NO_BREAK_SPACE = '\u00a0';
 const PROGRESS_STEPS: ItemStatus[] = ['submitted', 'acknowledged', 'scheduled', 'resolved'];
 
 function ProgressBar({ status }: { status: ItemStatus }) {
@@ -71,7 +72,7 @@ export function ReportCard({ item, isSending, nowMs, onPress }: ReportCardProps)
             </Text>
             <StatusPill {...status} />
           </View>
-          <Text variant="supporting">{joinParts(item.stopName, date)}</Text>
+          <Text variant="supporting">{joinParts(item.stopName, date.replaceAll(' ', NO_BREAK_SPACE))}</Text>
         </View>
       </View>
       {description ? (

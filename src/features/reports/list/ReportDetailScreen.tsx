@@ -8,6 +8,7 @@ import {
   Button,
   Card,
   QueryView,
+  RefreshButton,
   Screen,
   ScreenHeader,
   Section,
@@ -46,7 +47,13 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>) {
       message="Use the e-mail address you reported it with."
     >
       <Screen
-        header={<ScreenHeader title={item ? CATEGORY_LABELS[item.category] : TITLE} subtitle={item?.stopName} />}
+        header={
+          <ScreenHeader
+            title={item ? CATEGORY_LABELS[item.category] : TITLE}
+            subtitle={item?.stopName}
+            trailing={<RefreshButton onRefresh={query.refetch} />}
+          />
+        }
         footer={item?.queuedReport && <QueuedReportActions report={item.queuedReport} />}
         onRefresh={query.refetch}
       >

@@ -9,8 +9,8 @@ import type { QueuedReport, ReportQueue } from './report-queue';
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 
 const REFUSAL_MESSAGES = {
-  invalid_photo: "One of the photos couldn't be read. Please replace it.",
-  photo_too_large: 'One of the photos is too large. Please replace it.',
+  invalid_photo: "A photo couldn't be read. Please replace it.",
+  photo_too_large: 'A photo is too large. Please replace it.',
 } satisfies ProblemMessages;
 
 class MissingPhotoError extends Error {}
