@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { systemClock } from '../src/clock.js';
-import { OperatorError } from '../src/config.js';
 import { connectDatabase, type Database } from '../src/database/connection.js';
 import { applyMigrations } from '../src/database/migrations.js';
+import { OperatorError } from '../src/errors.js';
 import { createLogger } from '../src/logger.js';
 import { importRegion } from '../src/region/import-region.js';
 import { createDatabaseIfMissing } from './database-administration.js';

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { getToday, systemClock } from '../src/clock.js';
-import { OperatorError } from '../src/config.js';
+import { resolveArgumentPath } from '../src/entry-point.js';
+import { OperatorError } from '../src/errors.js';
 import { buildMap } from '../src/region/map/build-map.js';
 import { buildCachedDirectory, computeFingerprint } from './build-cache.js';
 import { generateSampleRegion } from './sample-region/index.js';
@@ -11,7 +12,7 @@ const resolveSourcePath = (relativePath: string) => path.join(import.meta.dirnam
 /** REGION_DIRECTORY, or the sample region generated for today. */
 export async function prepareRegionDirectory(): Promise<string> {
   if (process.env.REGION_DIRECTORY) {
-    const directory = path.resolve(process.env.INIT_CWD ?? '', process.env.REGION_DIRECTORY);
+    const directory = resolveArgumentPath(process.env.REGION_DIRECTORY);
     if (!existsSync(directory)) throw new OperatorError(`REGION_DIRECTORY "${directory}" does not exist`);
     return directory;
   }
@@ -37,5 +38,8 @@ export async function prepareMapDirectory(regionDirectory: string): Promise<stri
 
 /** Changes when the region's files or the code that imports them changes. */
 export function computeImportFingerprint(regionDirectory: string): Promise<string> {
-  return computeFingerprint([regionDirectory, ...['src/region', 'src/routing'].map(resolveSourcePath)]);
+  return computeFingerprint([
+    regionDirectory,
+    ...['src/geo', 'src/modules/places', 'src/region', 'src/routing'].map(resolveSourcePath),
+  ]);
 }

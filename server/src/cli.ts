@@ -1,10 +1,10 @@
-import path from 'node:path';
 import { Command } from 'commander';
 import { systemClock } from './clock.js';
-import { parseDatabaseUrl, OperatorError } from './config.js';
+import { parseDatabaseUrl } from './config.js';
 import { connectDatabase, type Database } from './database/connection.js';
 import { applyMigrations, assertNoPendingMigrations } from './database/migrations.js';
-import { runEntryPoint } from './entry-point.js';
+import { resolveArgumentPath, runEntryPoint } from './entry-point.js';
+import { OperatorError } from './errors.js';
 import { createLogger } from './logger.js';
 import { addOfficer, removeOfficer } from './modules/admin/officers.js';
 import { createApiKey, revokeApiKey } from './modules/api-keys/service.js';
@@ -12,18 +12,13 @@ import { emailSchema } from './modules/auth/schemas.js';
 import { importRegion } from './region/import-region.js';
 import { buildMap } from './region/map/build-map.js';
 
-/** npm runs scripts in the package's directory, and records the caller's directory in INIT_CWD. */
-function resolveArgumentPath(argument: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '', argument);
-}
-
 function parseEmailArgument(argument: string): string {
   const email = emailSchema.safeParse(argument).data;
   if (!email) throw new OperatorError(`"${argument}" is not a valid e-mail address`);
   return email;
 }
 
-async function useDatabase(task: (database: Database) => Promise<unknown>): Promise<void> {
+async function runWithDatabase(task: (database: Database) => Promise<unknown>): Promise<void> {
   const { database } = await connectDatabase(parseDatabaseUrl(process.env), createLogger('silent'));
   try {
     await task(database);
@@ -32,8 +27,8 @@ async function useDatabase(task: (database: Database) => Promise<unknown>): Prom
   }
 }
 
-function useMigratedDatabase(task: (database: Database) => Promise<unknown>): Promise<void> {
-  return useDatabase(async (database) => {
+function runWithMigratedDatabase(task: (database: Database) => Promise<unknown>): Promise<void> {
+  return runWithDatabase(async (database) => {
     await assertNoPendingMigrations(database);
     await task(database);
   });
@@ -45,7 +40,7 @@ program
   .command('migrate')
   .description('apply pending database migrations')
   .action(() =>
-    useDatabase(async (database) => {
+    runWithDatabase(async (database) => {
       const names = await applyMigrations(database);
       console.log(names.length > 0 ? `Applied ${names.join(', ')}` : 'No pending migrations');
     }),
@@ -56,7 +51,7 @@ program
   .description('replace the region in one transaction; running servers switch to it')
   .argument('<directory>', 'region directory', resolveArgumentPath)
   .action((directory: string) =>
-    useMigratedDatabase((database) =>
+    runWithMigratedDatabase((database) =>
       importRegion({ database, directory, clock: systemClock, reportProgress: console.log }),
     ),
   );
@@ -76,7 +71,7 @@ program
   .description('let an e-mail address sign in to the back office')
   .argument('<email>', "the officer's address", parseEmailArgument)
   .action((email: string) =>
-    useMigratedDatabase(async (database) => {
+    runWithMigratedDatabase(async (database) => {
       await addOfficer(database, email);
       console.log(`${email} can sign in at /admin`);
     }),
@@ -87,7 +82,7 @@ program
   .description("remove an officer's access and end their sessions")
   .argument('<email>', "the officer's address", parseEmailArgument)
   .action((email: string) =>
-    useMigratedDatabase(async (database) => {
+    runWithMigratedDatabase(async (database) => {
       if (!(await removeOfficer(database, email))) throw new OperatorError(`No officer has the address "${email}"`);
       console.log(`Removed ${email}`);
     }),
@@ -98,7 +93,7 @@ program
   .description('create a key for the /ingest routes and print it once')
   .argument('<name>', 'the system that will use the key')
   .action((name: string) =>
-    useMigratedDatabase(async (database) => {
+    runWithMigratedDatabase(async (database) => {
       const key = await createApiKey(database, name);
       if (!key) throw new OperatorError(`An API key named "${name}" exists. Revoke it or choose another name.`);
       console.log(key);
@@ -110,7 +105,7 @@ program
   .description('revoke a key')
   .argument('<name>', 'the name given to create-api-key')
   .action((name: string) =>
-    useMigratedDatabase(async (database) => {
+    runWithMigratedDatabase(async (database) => {
       if (!(await revokeApiKey(database, name))) throw new OperatorError(`No API key is named "${name}"`);
       console.log(`Revoked "${name}"`);
     }),

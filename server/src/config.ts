@@ -1,7 +1,5 @@
 import { z } from 'zod';
-
-/** A failure that the operator can fix. Entry points print its message without a stack trace. */
-export class OperatorError extends Error {}
+import { OperatorError } from './errors.js';
 
 const requireUrl = (protocol: RegExp, example: string) =>
   z.url({

@@ -7,6 +7,6 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
 }
 
 /** Omits the extra properties of driver errors, which hold row values, request bodies and recipients. */
-export function serializeError(error: Error & { code?: unknown }) {
+function serializeError(error: Error & { code?: unknown }) {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
 }

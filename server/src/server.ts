@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { OperatorError } from './config.js';
 import type { AppContext } from './context.js';
+import { OperatorError } from './errors.js';
 import { startJobs } from './jobs.js';
 import { scheduledJobs } from './scheduled-jobs.js';
 

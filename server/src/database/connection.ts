@@ -1,6 +1,7 @@
+import { Socket } from 'node:net';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import { OperatorError } from '../config.js';
+import { getErrorMessage, OperatorError } from '../errors.js';
 import type { Logger } from '../logger.js';
 import type { Tables } from './tables.js';
 
@@ -12,19 +13,31 @@ export const CONNECTION_TIMEOUT_MS = 5000;
 // By default pg converts a DATE to midnight in the process's time zone. Keep it as YYYY-MM-DD text.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+function createPool(databaseUrl: string, logger: Logger, responseTimeoutMs?: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...(responseTimeoutMs && getResponseTimeoutOptions(responseTimeoutMs)),
+  });
   // An unhandled 'error' event ends the process. Idle clients emit it on the pool, checked-out clients on themselves.
   pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection closed'));
   pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+/**
+ * Closes a connection that is in use and silent for `timeoutMs`, which fails its query and rolls back its transaction.
+ * pg's `query_timeout` would return the connection to the pool with the transaction still open.
+ */
+function getResponseTimeoutOptions(timeoutMs: number): pg.PoolConfig {
+  return {
+    // Shorter, so that the pool closes an unused connection first.
+    idleTimeoutMillis: timeoutMs * 0.75,
+    stream() {
+      const socket = new Socket();
+      return socket.setTimeout(timeoutMs, () => socket.destroy());
+    },
+  };
 }
 
 export async function pingDatabase(database: Database): Promise<void> {
@@ -48,20 +61,23 @@ export function createConnectionError(error: unknown, databaseUrl: string): Oper
   if (isConnectionError(error)) {
     return new OperatorError(`PostgreSQL is unreachable at ${host}. Start it, or set DATABASE_URL to its address.`);
   }
-  const reason = error instanceof Error ? error.message : String(error);
   return new OperatorError(
-    `PostgreSQL at ${host} refused the login to "${pathname.slice(1)}" (${reason}). ` +
+    `PostgreSQL at ${host} refused the login to "${pathname.slice(1)}" (${getErrorMessage(error)}). ` +
       'Set DATABASE_URL to postgres://user:password@host:port/database.',
   );
 }
 
-/** Creates a pool and checks that it can connect. */
+/** Creates a pool and checks that it can connect. Without `responseTimeoutMs`, a query may take any time. */
 export async function connectDatabase(
   databaseUrl: string,
   logger: Logger,
+  responseTimeoutMs?: number,
 ): Promise<{ pool: pg.Pool; database: Database }> {
-  const pool = createPool(databaseUrl, logger);
-  const database = createDatabase(pool);
+  const pool = createPool(databaseUrl, logger, responseTimeoutMs);
+  const database = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
   try {
     await pingDatabase(database);
   } catch (error) {

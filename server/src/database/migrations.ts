@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { Migrator, type Migration } from 'kysely';
-import { OperatorError } from '../config.js';
+import { OperatorError } from '../errors.js';
 import type { Database } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = new URL('../../migrations/', import.meta.url);

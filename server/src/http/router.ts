@@ -14,8 +14,14 @@ export function createRouter(routes: Route[], context: AppContext): Router {
   return router;
 }
 
+/** Many JSON serialisers write null for an optional field that has no value. */
+function omitNull(_key: string, value: unknown): unknown {
+  return value ?? undefined;
+}
+
 function createRequestHandler(route: Route, context: AppContext): RequestHandler {
-  const jsonParser = route.body && express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES });
+  const jsonParser =
+    route.body && express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES, reviver: omitNull });
   const bodyParser: RequestHandler | undefined = route.binaryBody?.parser ?? jsonParser;
   const readBody = bodyParser && promisify(bodyParser);
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { LOCAL_TIME_ZONE, type Clock } from '../clock.js';
+import { getToday, type Clock } from '../clock.js';
 import type { Database } from '../database/connection.js';
-import { getLocalDate } from '../routing/transit/calendar.js';
 import { buildRegionData } from './build-region.js';
 import { formatImportSummary } from './import-summary.js';
 import { saveRegion } from './region-repository.js';
@@ -19,9 +18,7 @@ export async function importRegion({ database, directory, clock, reportProgress 
   const build = await buildRegionData(directory, reportProgress);
 
   reportProgress?.('Saving to PostgreSQL');
-  const importedAt = clock.now();
-  await saveRegion(database, build.data, { version: randomUUID(), importedAt });
+  await saveRegion(database, build.data, { version: randomUUID(), importedAt: clock.now() });
 
-  const today = getLocalDate(importedAt.getTime(), LOCAL_TIME_ZONE);
-  for (const line of formatImportSummary(build, today)) reportProgress?.(line);
+  for (const line of formatImportSummary(build, getToday(clock))) reportProgress?.(line);
 }

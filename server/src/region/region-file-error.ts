@@ -1,5 +1,7 @@
-/** A fault in an input file. The message is complete, so that the CLI prints it without a stack. */
-export class RegionFileError extends Error {
+import { OperatorError } from '../errors.js';
+
+/** A fault in an input file. */
+export class RegionFileError extends OperatorError {
   override name = 'RegionFileError';
 
   constructor(fileName: string, reason: string, rowNumber?: number) {
@@ -13,8 +15,4 @@ const MAX_QUOTED_LENGTH = 80;
 export function quoteValue(value: string): string {
   const isTooLong = value.length > MAX_QUOTED_LENGTH;
   return JSON.stringify(isTooLong ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value);
-}
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
 }

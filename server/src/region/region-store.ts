@@ -2,12 +2,15 @@ import type { Database } from '../database/connection.js';
 import type { NotificationListener } from '../database/notifications.js';
 import { ProblemError } from '../http/problem.js';
 import type { Logger } from '../logger.js';
+import { createSerialTask } from '../serial-task.js';
 import { findRegionImport, loadRegionData } from './region-repository.js';
 import { createRegion, REGION_FORMAT_VERSION, type Region } from './region.js';
 
 export interface RegionStore {
   /** Returns the latest import, without I/O. Call it once for a request, so that its indexes stay consistent. */
   getRegion(): Region;
+  /** Returns undefined where `getRegion` throws a 503 problem: until an import of this server's format is loaded. */
+  findRegion(): Region | undefined;
 }
 
 interface RegionStoreDependencies {
@@ -24,7 +27,6 @@ export async function createRegionStore({
 }: RegionStoreDependencies): Promise<RegionStore> {
   let region: Region | undefined;
   let unavailableReason = 'No region has been imported. Run the "import-region" command.';
-  let lastLoad = Promise.resolve();
 
   async function loadLatestRegion(): Promise<void> {
     const regionImport = await findRegionImport(database);
@@ -43,16 +45,13 @@ export async function createRegionStore({
     logger.info({ version, importedAt }, 'region loaded');
   }
 
-  /** Loads run one at a time, so that an older import never replaces a newer one. */
-  function queueLoad(): Promise<void> {
-    lastLoad = lastLoad.then(loadLatestRegion, loadLatestRegion);
-    return lastLoad;
-  }
-
+  // One load at a time, so that an older import never replaces a newer one.
+  const queueLoad = createSerialTask(loadLatestRegion);
   notifications.subscribe('region', queueLoad);
   await queueLoad();
 
   return {
+    findRegion: () => region,
     getRegion() {
       if (!region) throw new ProblemError(503, 'region_unavailable', unavailableReason);
       return region;

@@ -1,5 +1,6 @@
 import type { MultiPolygon } from 'geojson';
 import type { Vehicle } from '../modules/car-club/schemas.js';
+import type { Contact } from '../modules/contacts/schemas.js';
 import type { PlaceIndex } from '../modules/places/place-index.js';
 import type { RouteSummary, Stop } from '../modules/stops/schemas.js';
 import type { StreetGraph } from '../routing/street/street-graph.js';
@@ -7,7 +8,6 @@ import type { ServiceDate } from '../routing/transit/calendar.js';
 import type { Timetable } from '../routing/transit/timetable.js';
 import type { TransitLinks } from '../routing/transit/transit-links.js';
 import type { RegionInfo } from './region-info.js';
-import type { Contact } from './spreadsheets/read-contacts.js';
 
 /** Increment on any change to `RegionData` or the types inside it. A server loads only its own format. */
 export const REGION_FORMAT_VERSION = 1;

@@ -2,7 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { getErrorMessage, RegionFileError } from './region-file-error.js';
+import { getErrorMessage } from '../errors.js';
+import { RegionFileError } from './region-file-error.js';
 
 export const MAX_TEXT_FILE_BYTES = 32 * 1024 * 1024;
 export const NOT_UTF8_REASON = 'the text is not UTF-8; save it as UTF-8 (in Excel, as "CSV UTF-8")';

@@ -1,7 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl from 'yauzl';
-import { getErrorMessage, RegionFileError } from './region-file-error.js';
+import { getErrorMessage } from '../errors.js';
+import { RegionFileError } from './region-file-error.js';
 
 export interface ZipLimits {
   maxArchiveBytes: number;

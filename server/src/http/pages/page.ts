@@ -15,6 +15,7 @@ const PROBLEM_MESSAGES: Record<string, string | undefined> = {
   validation_failed: 'Some of what was sent is not valid. Check it and try again.',
   forged_request: 'This form is out of date or came from another site. Reload the page and try again.',
   invalid_code: 'Code not valid. Check it, or ask for a new one.',
+  not_an_officer: 'This address does not have access to the back office. Ask whoever runs Hereabouts to add it.',
   rate_limited: 'There have been too many attempts. Try again later.',
   mail_unavailable: 'We could not send the e-mail. Try again in a few minutes.',
   stale_version:

@@ -4,9 +4,9 @@ import express, { type CookieOptions, type Request, type Response, type Router }
 import type { AppContext } from '../../context.js';
 import { hashToken } from '../../database/secrets.js';
 import { createForgedRequestError } from '../../http/pages/page.js';
-import { createRuleError } from '../../http/problem.js';
+import { ProblemError } from '../../http/problem.js';
 import { createCodePages } from '../auth/code-pages.js';
-import { countCodeRequest, sendCode, verifyCode } from '../auth/one-time-codes.js';
+import { sendCode, verifyCode } from '../auth/one-time-codes.js';
 import {
   createOfficerSession,
   findOfficerEmail,
@@ -49,14 +49,12 @@ function createSignInPages(context: AppContext): Router {
   const purpose = 'officer-sign-in';
   return createCodePages({
     viewName: 'admin/sign-in',
-    requestCode: async (request) => {
-      const handleRequest = (await isOfficer(context.database, request.email)) ? sendCode : countCodeRequest;
-      await handleRequest(context, { ...request, purpose });
-    },
+    // Every address is sent a code, so that neither the answer, its timing nor an SMTP failure shows who is an officer.
+    requestCode: (request) => sendCode(context, { ...request, purpose }),
     submitCode: async (request, response) => {
       await verifyCode(context, { ...request, purpose });
       if (!(await isOfficer(context.database, request.email))) {
-        throw createRuleError('code', 'invalid_code', 'The officer was removed after the code was sent');
+        throw new ProblemError(403, 'not_an_officer', 'email has not been added with the "add-officer" command');
       }
       const token = await createOfficerSession(context, request.email);
       response.cookie(COOKIE_NAME, token, { ...getCookieOptions(response.req), maxAge: OFFICER_SESSION_LIFETIME_MS });

@@ -3,7 +3,7 @@ import { createTextSchema, dateTimeSchema, latitudeSchema, longitudeSchema } fro
 
 const MAX_VEHICLE_COUNT = 2000;
 
-export const vehicleSchema = z
+const vehicleSchema = z
   .object({
     id: createTextSchema(1, 100),
     model: createTextSchema(1, 100),

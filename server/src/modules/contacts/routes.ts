@@ -1,16 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
-
-const contactSchema = z
-  .object({
-    id: z.string(),
-    group: z.string(),
-    name: z.string(),
-    phone: z.string().optional(),
-    email: z.string().optional(),
-    hours: z.string().optional(),
-  })
-  .meta({ id: 'Contact' });
+import { contactSchema } from './schemas.js';
 
 const listContacts = defineRoute({
   method: 'get',

@@ -1,6 +1,18 @@
+import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
-import { pingDatabase } from '../../database/connection.js';
+import { pingDatabase, type Database } from '../../database/connection.js';
 import { defineRoute } from '../../http/route.js';
+
+/** A probe's own timeout is typically a second or two, and the check must answer before it. */
+const DATABASE_CHECK_TIMEOUT_MS = 800;
+
+function checkDatabase(database: Database): Promise<boolean> {
+  const ping = pingDatabase(database).then(
+    () => true,
+    () => false,
+  );
+  return Promise.race([ping, setTimeout(DATABASE_CHECK_TIMEOUT_MS, false, { ref: false })]);
+}
 
 const getLiveness = defineRoute({
   method: 'get',
@@ -22,10 +34,7 @@ const getReadiness = defineRoute({
   handler: async ({ context }) => {
     const regionVersion = context.regionStore.getRegion().version;
     // Replicas share one database and plan from memory, so its outage must not take them all out of rotation.
-    const isDatabaseReachable = await pingDatabase(context.database).then(
-      () => true,
-      () => false,
-    );
+    const isDatabaseReachable = await checkDatabase(context.database);
     return { status: isDatabaseReachable ? 'ready' : 'degraded', regionVersion, isDatabaseReachable };
   },
 });

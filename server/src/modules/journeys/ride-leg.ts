@@ -1,4 +1,5 @@
-import { roundDegrees, type LatLon } from '../../routing/street/route-line.js';
+import { roundDegrees } from '../../geo/index.js';
+import type { LatLon } from '../../routing/street/route-line.js';
 import type { RideLeg } from '../../routing/transit/journey.js';
 import { getLiveTrip, type LiveUpdates } from '../../routing/transit/live-updates.js';
 import type { PatternGeometry } from '../../routing/transit/pattern-geometry.js';

@@ -1,4 +1,4 @@
-import { getOrInsert } from '../../region/get-or-insert.js';
+import { getOrInsert } from '../../collections/maps.js';
 import type { StreetPath } from '../../routing/street/street-path.js';
 import { findWalkPath } from '../../routing/street/walking.js';
 import type { Journey, JourneyLeg, WalkLeg } from '../../routing/transit/journey.js';

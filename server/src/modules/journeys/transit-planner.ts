@@ -1,6 +1,6 @@
+import { getOrInsert } from '../../collections/maps.js';
 import { computeDistanceM } from '../../geo/index.js';
 import { createRuleError } from '../../http/problem.js';
-import { getOrInsert } from '../../region/get-or-insert.js';
 import type { Region } from '../../region/region.js';
 import { findWalkPath, type WalkProfile } from '../../routing/street/walking.js';
 import type { StopWalk } from '../../routing/transit/routing-rules.js';

@@ -1,4 +1,4 @@
-import { getOrInsert } from '../../region/get-or-insert.js';
+import { getOrInsert } from '../../collections/maps.js';
 import type { ServiceDate } from '../../routing/transit/calendar.js';
 import { getArrivalTime, getDepartureTime, type Timetable, type Trip } from '../../routing/transit/timetable.js';
 import { getServiceDay, getTimetableDayNumber, parseDayNumber, type ServiceDay } from '../departures/service-days.js';

@@ -1,6 +1,6 @@
 import KDBush from 'kdbush';
 
-import { computeDistanceM, type Coordinate, METRES_PER_DEGREE } from '../../geo/index.js';
+import { computeBoundsAround, computeDistanceM, type Coordinate } from '../../geo/index.js';
 import type { PlaceIndex } from './place-index.js';
 import type { PlaceKind, PlaceResult } from './schemas.js';
 
@@ -15,13 +15,10 @@ const SEARCH_TIERS: { kinds: PlaceKind[]; radiusM: number }[] = [
 /** The result's position is that of its point nearest to `coordinate`. */
 export function findNearestPlace({ places, points }: PlaceIndex, coordinate: Coordinate): PlaceResult | undefined {
   const tree = KDBush.from(points.treeData);
-  const { lat, lon } = coordinate;
   for (const { kinds, radiusM } of SEARCH_TIERS) {
-    const latRadius = radiusM / METRES_PER_DEGREE;
-    const lonRadius = latRadius / Math.cos((lat * Math.PI) / 180);
     let nearest: PlaceResult | undefined;
     let nearestDistanceM = radiusM;
-    for (const point of tree.range(lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius)) {
+    for (const point of tree.range(...computeBoundsAround(coordinate, radiusM))) {
       const { result } = places[points.places[point]];
       if (!kinds.includes(result.kind)) continue;
       const position = { lat: points.lats[point], lon: points.lons[point] };

@@ -1,7 +1,7 @@
 import KDBush from 'kdbush';
 
+import { getOrInsert } from '../../collections/maps.js';
 import type { Coordinate } from '../../geo/index.js';
-import { getOrInsert } from '../../region/get-or-insert.js';
 import type { PlaceResult } from './schemas.js';
 import { listWordForms, splitWords } from './search-words.js';
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
+import { DOMAIN_RULES } from '../../domain-rules.js';
 import { createQueryNumberSchema, latitudeSchema, longitudeSchema } from '../../http/schemas.js';
-
-const MAX_QUERY_LENGTH = 200;
 
 const placeKindSchema = z
   .enum(['stop', 'station', 'parkride', 'locality', 'street', 'pointOfInterest', 'address', 'postcode'])
@@ -22,7 +21,7 @@ const placeResultSchema = z
 
 export const placeSearchQuerySchema = z
   .object({
-    q: z.string().max(MAX_QUERY_LENGTH),
+    q: z.string().max(DOMAIN_RULES.search.maxQueryLength),
     lat: createQueryNumberSchema(latitudeSchema)
       .optional()
       .describe('With `lon`, the point near which results rank higher. The default is the centre of the region.'),

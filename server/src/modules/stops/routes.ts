@@ -1,11 +1,10 @@
-import type { z } from 'zod';
+import { memoizeByObject } from '../../collections/maps.js';
 import { EncodedJson } from '../../http/response-bodies.js';
 import { defineRoute } from '../../http/route.js';
-import { getOrInsert } from '../../region/get-or-insert.js';
 import type { Region } from '../../region/region.js';
 import { regionSummarySchema, stopListSchema } from './schemas.js';
 
-const stopListsByRegion = new WeakMap<Region, EncodedJson<z.output<typeof stopListSchema>>>();
+const getStopList = memoizeByObject(({ stops, routes }: Region) => new EncodedJson({ stops, routes }));
 
 const listStops = defineRoute({
   method: 'get',
@@ -15,14 +14,7 @@ const listStops = defineRoute({
     "The region's stops, stations and Park & Ride sites, and the routes that serve them. Supports If-None-Match.",
   access: 'public',
   response: stopListSchema,
-  handler({ context }) {
-    const region = context.regionStore.getRegion();
-    return getOrInsert(
-      stopListsByRegion,
-      region,
-      () => new EncodedJson({ stops: region.stops, routes: region.routes }),
-    );
-  },
+  handler: ({ context }) => getStopList(context.regionStore.getRegion()),
 });
 
 const getRegionSummary = defineRoute({

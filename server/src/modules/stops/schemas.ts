@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-export const facilityKindSchema = z
+const facilityKindSchema = z
   .enum(['toilets', 'stepFree', 'parking', 'cycleStorage', 'ticketOffice', 'waitingRoom'])
   .meta({ id: 'FacilityKind' });
 
-export const stationFacilitySchema = z
+const stationFacilitySchema = z
   .object({ stopId: z.string(), kind: facilityKindSchema, note: z.string().optional() })
   .meta({ id: 'StationFacility' });
 
-export const parkRideSchema = z
+const parkRideSchema = z
   .object({
     stopId: z.string(),
     spaces: z.int().optional(),

@@ -1,6 +1,6 @@
 import proj4 from 'proj4';
 
-import type { Coordinate } from '../../geo/coordinate.js';
+import type { Coordinate } from '../../geo/index.js';
 import type { AsciiGrid } from './ascii-grid.js';
 
 export interface ElevationModel {

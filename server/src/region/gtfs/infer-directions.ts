@@ -1,6 +1,6 @@
+import { getOrInsert } from '../../collections/maps.js';
 import { computeDistanceM, type Coordinate } from '../../geo/index.js';
 import type { Pattern } from '../../routing/transit/timetable.js';
-import { getOrInsert } from '../get-or-insert.js';
 
 /**
  * Sets `directionId` for patterns whose feed gives none, as Bus Open Data Service feeds often do.

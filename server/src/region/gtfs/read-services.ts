@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../collections/maps.js';
 import type { Service } from '../../routing/transit/calendar.js';
 import type { GtfsFeed } from './gtfs-feed.js';
 import type { GtfsRow } from './gtfs-row.js';
@@ -14,13 +15,11 @@ export async function readServices(feed: GtfsFeed): Promise<Map<string, Service>
 
   function getService(row: GtfsRow): Service {
     const gtfsId = row.getRequiredText('service_id');
-    const service = services.get(gtfsId) ?? {
+    return getOrInsert(services, gtfsId, () => ({
       id: feed.qualifyId(gtfsId),
       addedDates: new Set(),
       removedDates: new Set(),
-    };
-    services.set(gtfsId, service);
-    return service;
+    }));
   }
 
   await feed.readRows('calendar.txt', ['service_id', ...WEEKDAY_COLUMNS, 'start_date', 'end_date'], (row) => {

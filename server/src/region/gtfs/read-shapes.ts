@@ -1,4 +1,4 @@
-import { getOrInsert } from '../get-or-insert.js';
+import { getOrInsert } from '../../collections/maps.js';
 import { cacheLastResult } from './cache-last-result.js';
 import type { GtfsFeed } from './gtfs-feed.js';
 

@@ -1,5 +1,5 @@
+import { getOrInsert } from '../../collections/maps.js';
 import { NO_INDEX } from '../../routing/transit/timetable.js';
-import { getOrInsert } from '../get-or-insert.js';
 import { tidyName } from '../tidy-name.js';
 import { cacheLastResult } from './cache-last-result.js';
 import type { GtfsFeed } from './gtfs-feed.js';

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../collections/maps.js';
 import {
   addDays,
   findLastActiveDate,
@@ -6,7 +7,6 @@ import {
   type ServiceDate,
 } from '../../routing/transit/calendar.js';
 import { NO_INDEX } from '../../routing/transit/timetable.js';
-import { getOrInsert } from '../get-or-insert.js';
 
 /** Fills `services` with one entry for each distinct calendar; some feeds declare a service for every trip. */
 export class ServiceTable {

@@ -1,5 +1,5 @@
+import { getOrInsert } from '../../collections/maps.js';
 import { NO_INDEX, type Pattern, type Timetable, type Trip } from '../../routing/transit/timetable.js';
-import { getOrInsert } from '../get-or-insert.js';
 import { RegionFileError } from '../region-file-error.js';
 import { removeStationSuffix } from '../tidy-name.js';
 import type { GtfsFeed } from './gtfs-feed.js';

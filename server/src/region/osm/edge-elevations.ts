@@ -1,6 +1,6 @@
-import type { Coordinate } from '../../geo/coordinate.js';
+import { getOrInsert } from '../../collections/maps.js';
+import type { Coordinate } from '../../geo/index.js';
 import type { ElevationModel } from '../elevation/elevation-model.js';
-import { getOrInsert } from '../get-or-insert.js';
 import type { OsmNode } from './osm-data.js';
 import type { StreetEdge } from './street-edges.js';
 

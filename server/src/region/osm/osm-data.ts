@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geo/coordinate.js';
+import type { Coordinate } from '../../geo/index.js';
 
 export type OsmTags = Readonly<Record<string, string | undefined>>;
 
@@ -43,6 +43,12 @@ export function createOsmData(): OsmData {
 /** Returns the nodes of `way` that the extract holds, in order. */
 export function getWayNodes(osm: OsmData, way: OsmWay): OsmNode[] {
   return way.nodeIds.flatMap((nodeId) => osm.nodes.get(nodeId) ?? []);
+}
+
+/** Returns the nodes of the member ways of `relation` that the extract holds. */
+export function getRelationNodes(osm: OsmData, { members }: OsmRelation): OsmNode[] {
+  const ways = members.flatMap(({ type, ref }) => (type === 'way' ? (osm.ways.get(ref) ?? []) : []));
+  return ways.flatMap((way) => getWayNodes(osm, way));
 }
 
 /** Splits `way` at missing nodes into runs of two or more nodes, so that no gap becomes a line. */

@@ -1,6 +1,7 @@
 import { basename } from 'node:path';
 
-import { getErrorMessage, RegionFileError } from '../region-file-error.js';
+import { getErrorMessage } from '../../errors.js';
+import { RegionFileError } from '../region-file-error.js';
 import type { OsmData } from './osm-data.js';
 import { readOsmPbf } from './read-osm-pbf.js';
 import { readOsmXml } from './read-osm-xml.js';

@@ -2,7 +2,8 @@ import { createReadStream } from 'node:fs';
 
 import sax from 'sax';
 
-import { getErrorMessage, quoteValue } from '../region-file-error.js';
+import { getErrorMessage } from '../../errors.js';
+import { quoteValue } from '../region-file-error.js';
 import { createOsmData, NO_TAGS, type OsmData, type OsmMember } from './osm-data.js';
 
 type Attributes = Record<string, string | undefined>;

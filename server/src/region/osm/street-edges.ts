@@ -1,4 +1,4 @@
-import { type Coordinate, computeBearing, computeDistanceM } from '../../geo/coordinate.js';
+import { computeBearing, computeDistanceM, interpolateCoordinate, type Coordinate } from '../../geo/index.js';
 import { getWayRuns, type OsmData, type OsmNode } from './osm-data.js';
 import type { WayAttributes } from './way-attributes.js';
 
@@ -60,7 +60,7 @@ function createEdge(way: WayAttributes, nodes: OsmNode[]): StreetEdge {
     const partCount = Math.min(Math.ceil(segmentM / MAX_SEGMENT_LENGTH_M), MAX_PARTS_PER_SEGMENT);
     for (let part = 1; part <= partCount; part++) {
       const ratio = part / partCount;
-      points.push({ lat: from.lat + ratio * (to.lat - from.lat), lon: from.lon + ratio * (to.lon - from.lon) });
+      points.push(interpolateCoordinate(from, to, ratio));
       offsetsM.push(lengthM + ratio * segmentM);
     }
     lengthM += segmentM;

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../collections/maps.js';
 import {
   computeTurnAngle,
   getEdge,
@@ -5,7 +6,6 @@ import {
   isForwardArc,
   type TurnTable,
 } from '../../routing/street/street-graph.js';
-import { getOrInsert } from '../get-or-insert.js';
 import { ACCESS_KEYS } from './access-rules.js';
 import type { OsmData, OsmNode, OsmRelation } from './osm-data.js';
 import type { StreetEdge } from './street-edges.js';

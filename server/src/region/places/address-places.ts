@@ -1,6 +1,7 @@
+import { groupByKey } from '../../collections/maps.js';
 import type { IndexedPlace } from '../../modules/places/place-index.js';
 import { findLocalityNames, formatDescription, type Locality } from './localities.js';
-import { findMiddlePoint, groupByKey, type OsmFeature } from './osm-features.js';
+import { findMiddlePoint, type OsmFeature } from './osm-features.js';
 
 const ADDRESS_IMPORTANCE = 0.1;
 const POSTCODE_IMPORTANCE = 0.6;

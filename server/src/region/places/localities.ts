@@ -1,8 +1,9 @@
-import { computeDistanceM, type Coordinate } from '../../geo/index.js';
+import { groupByKey } from '../../collections/maps.js';
+import { computeCentre, computeDistanceM, type Coordinate } from '../../geo/index.js';
 import type { IndexedPlace } from '../../modules/places/place-index.js';
 import { splitWords } from '../../modules/places/search-words.js';
 import type { Stop } from '../../modules/stops/schemas.js';
-import { computeCentre, groupByKey, listNames, type OsmFeature } from './osm-features.js';
+import { listNames, type OsmFeature } from './osm-features.js';
 
 interface LocalityType {
   category: string;

@@ -1,7 +1,5 @@
-import { computeDistanceM, type Coordinate } from '../../geo/index.js';
-import { roundDegrees } from '../../routing/street/route-line.js';
-import { getOrInsert } from '../get-or-insert.js';
-import { getWayNodes, NO_TAGS, type OsmData, type OsmTags } from '../osm/osm-data.js';
+import { computeCentre, computeDistanceM, roundCoordinate, type Coordinate } from '../../geo/index.js';
+import { getRelationNodes, getWayNodes, NO_TAGS, type OsmData, type OsmTags } from '../osm/osm-data.js';
 
 /** A tagged node, way or multipolygon. */
 export interface OsmFeature extends Coordinate {
@@ -25,27 +23,15 @@ export function listFeatures(osm: OsmData): OsmFeature[] {
     if (node.tags !== NO_TAGS) addFeature(`node/${node.id}`, node.tags, () => [node]);
   }
   for (const way of osm.ways.values()) addFeature(`way/${way.id}`, way.tags, () => getWayNodes(osm, way));
-  for (const { id, tags, members } of osm.relations.values()) {
-    if (tags.type !== 'multipolygon') continue;
-    const ways = members.flatMap(({ type, ref }) => (type === 'way' ? (osm.ways.get(ref) ?? []) : []));
-    addFeature(`relation/${id}`, tags, () => ways.flatMap((way) => getWayNodes(osm, way)));
+  for (const relation of osm.relations.values()) {
+    const { id, tags } = relation;
+    if (tags.type === 'multipolygon') addFeature(`relation/${id}`, tags, () => getRelationNodes(osm, relation));
   }
   return features;
 }
 
 export function listNames(name: string, tags: OsmTags): string[] {
   return [...new Set([name, ...OTHER_NAME_KEYS.flatMap((key) => tags[key]?.split(';') ?? [])])];
-}
-
-export function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
-  return { lat: roundDegrees(lat), lon: roundDegrees(lon) };
-}
-
-export function computeCentre(points: Coordinate[]): Coordinate {
-  return roundCoordinate({
-    lat: points.reduce((total, { lat }) => total + lat, 0) / points.length,
-    lon: points.reduce((total, { lon }) => total + lon, 0) / points.length,
-  });
 }
 
 /** The one of `points` that is nearest to their centre. Unlike the centre, it is on the street. */
@@ -56,13 +42,4 @@ export function findMiddlePoint(points: Coordinate[]): Coordinate {
       computeDistanceM(point, centre) < computeDistanceM(middle, centre) ? point : middle,
     ),
   );
-}
-
-export function groupByKey<Item>(items: Item[], getKey: (item: Item) => string | undefined): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    if (key !== undefined) getOrInsert(groups, key, () => []).push(item);
-  }
-  return groups;
 }

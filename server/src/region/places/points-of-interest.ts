@@ -1,9 +1,10 @@
-import { computeDistanceM } from '../../geo/index.js';
+import { groupByKey } from '../../collections/maps.js';
+import { computeDistanceM, roundCoordinate } from '../../geo/index.js';
 import type { IndexedPlace } from '../../modules/places/place-index.js';
 import type { Stop } from '../../modules/stops/schemas.js';
 import type { OsmTags } from '../osm/osm-data.js';
 import { findLocalityNames, formatDescription, type Locality } from './localities.js';
-import { groupByKey, listNames, type OsmFeature, roundCoordinate } from './osm-features.js';
+import { listNames, type OsmFeature } from './osm-features.js';
 
 interface Category {
   label: string;

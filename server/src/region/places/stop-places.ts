@@ -1,7 +1,7 @@
+import { groupByKey } from '../../collections/maps.js';
 import type { IndexedPlace } from '../../modules/places/place-index.js';
 import type { Stop } from '../../modules/stops/schemas.js';
 import { findLocalityNames, formatDescription, type Locality } from './localities.js';
-import { groupByKey } from './osm-features.js';
 
 const STOP_TYPES = {
   bus: { kind: 'stop', category: 'Bus stop', keywords: '', importance: 0.3 },

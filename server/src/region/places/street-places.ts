@@ -1,9 +1,17 @@
-import { type Boundary, computeDistanceM, containsCoordinate, type Coordinate } from '../../geo/index.js';
+import { groupByKey } from '../../collections/maps.js';
+import {
+  computeDistanceM,
+  containsCoordinate,
+  interpolateCoordinate,
+  roundCoordinate,
+  type Boundary,
+  type Coordinate,
+} from '../../geo/index.js';
 import type { IndexedPlace } from '../../modules/places/place-index.js';
 import { splitWords } from '../../modules/places/search-words.js';
 import { getHighway } from '../osm/highways.js';
 import { findLocalityNames, formatDescription, type Locality } from './localities.js';
-import { findMiddlePoint, groupByKey, listNames, type OsmFeature, roundCoordinate } from './osm-features.js';
+import { findMiddlePoint, listNames, type OsmFeature } from './osm-features.js';
 
 interface StreetPart {
   feature: OsmFeature;
@@ -42,10 +50,7 @@ function samplePoints(nodes: Coordinate[]): Coordinate[] {
     const from = nodes[index];
     const count = Math.min(Math.ceil(computeDistanceM(from, to) / POINT_SPACING_M), MAX_POINTS_PER_SEGMENT);
     for (let step = 1; step <= count; step++) {
-      const ratio = step / count;
-      points.push(
-        roundCoordinate({ lat: from.lat + ratio * (to.lat - from.lat), lon: from.lon + ratio * (to.lon - from.lon) }),
-      );
+      points.push(roundCoordinate(interpolateCoordinate(from, to, step / count)));
     }
   });
   return points;
@@ -61,11 +66,11 @@ function joinAdjacentParts(parts: StreetPart[]): StreetPart[][] {
 }
 
 function areAdjacent(first: StreetPart, second: StreetPart): boolean {
-  const reaches = ({ points }: StreetPart, other: StreetPart) =>
+  const hasEndNear = ({ points }: StreetPart, other: StreetPart) =>
     [points[0], points[points.length - 1]].some((end) =>
       other.points.some((point) => computeDistanceM(end, point) <= MAX_GAP_M),
     );
-  return reaches(first, second) || reaches(second, first);
+  return hasEndNear(first, second) || hasEndNear(second, first);
 }
 
 function createStreetPlace(parts: StreetPart[], localities: Locality[]): IndexedPlace {

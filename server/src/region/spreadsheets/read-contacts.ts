@@ -1,18 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
+import { getOrInsert } from '../../collections/maps.js';
+import type { Contact } from '../../modules/contacts/schemas.js';
 import type { Findings } from '../findings.js';
-import { getOrInsert } from '../get-or-insert.js';
 import { readSpreadsheet } from './read-spreadsheet.js';
 import type { SpreadsheetRow } from './spreadsheet-row.js';
-
-export interface Contact {
-  id: string;
-  group: string;
-  name: string;
-  phone?: string;
-  email?: string;
-  hours?: string;
-}
 
 const FORMAT = {
   fileName: 'contacts.csv',

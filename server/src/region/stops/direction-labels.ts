@@ -1,7 +1,7 @@
+import { getOrInsert } from '../../collections/maps.js';
 import { computeDistanceM } from '../../geo/index.js';
 import type { Stop } from '../../modules/stops/schemas.js';
 import { getHeadsign, type Timetable } from '../../routing/transit/timetable.js';
-import { getOrInsert } from '../get-or-insert.js';
 
 const COMPASS_LABELS = {
   N: 'northbound',

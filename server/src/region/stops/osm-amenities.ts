@@ -1,6 +1,6 @@
-import { computeDistanceM, type Coordinate } from '../../geo/index.js';
+import { computeCentre, computeDistanceM, type Coordinate } from '../../geo/index.js';
 import type { FacilityKind, StationFacility, Stop } from '../../modules/stops/schemas.js';
-import { getWayNodes, type OsmData, type OsmTags } from '../osm/osm-data.js';
+import { getRelationNodes, getWayNodes, type OsmData, type OsmTags } from '../osm/osm-data.js';
 import type { ParkRideSite } from './park-ride-stops.js';
 
 /** A station, or something that can be one of its facilities. */
@@ -26,7 +26,7 @@ const FACILITY_TAGS: { kind: FacilityKind; stationKey: string; separateTag?: [st
 export function extractAmenities(osm: OsmData): OsmAmenity[] {
   const amenities: OsmAmenity[] = [];
   function addAmenity(id: string, tags: OsmTags, points: Coordinate[]): void {
-    if (points.length > 0) amenities.push({ id, tags, ...computeCentroid(points) });
+    if (points.length > 0) amenities.push({ id, tags, ...computeCentre(points) });
   }
 
   for (const node of osm.nodes.values()) {
@@ -35,14 +35,9 @@ export function extractAmenities(osm: OsmData): OsmAmenity[] {
   for (const way of osm.ways.values()) {
     if (isAmenity(way.tags)) addAmenity(`osm-way-${way.id}`, way.tags, getWayNodes(osm, way));
   }
-  for (const { id, tags, members } of osm.relations.values()) {
-    if (!isAmenity(tags)) continue;
-    const ways = members.flatMap(({ type, ref }) => (type === 'way' && osm.ways.get(ref)) || []);
-    addAmenity(
-      `osm-relation-${id}`,
-      tags,
-      ways.flatMap((way) => getWayNodes(osm, way)),
-    );
+  for (const relation of osm.relations.values()) {
+    const { id, tags } = relation;
+    if (isAmenity(tags)) addAmenity(`osm-relation-${id}`, tags, getRelationNodes(osm, relation));
   }
   return amenities;
 }
@@ -89,12 +84,6 @@ function isStation(tags: OsmTags): boolean {
 
 function hasTag(tags: OsmTags, tag: [string, string] | undefined): boolean {
   return tag !== undefined && tags[tag[0]] === tag[1];
-}
-
-function computeCentroid(points: Coordinate[]): Coordinate {
-  const computeMean = (axis: keyof Coordinate) =>
-    Number((points.reduce((total, point) => total + point[axis], 0) / points.length).toFixed(6));
-  return { lat: computeMean('lat'), lon: computeMean('lon') };
 }
 
 /** Rewrites the common `opening_hours` forms, such as "Mo-Sa 07:00-19:00; Su off", in travellers' words. */

@@ -1,6 +1,6 @@
+import { getOrInsert } from '../../collections/maps.js';
 import type { Stop } from '../../modules/stops/schemas.js';
 import { NO_INDEX, type Timetable } from '../../routing/transit/timetable.js';
-import { getOrInsert } from '../get-or-insert.js';
 import type { NaptanStop } from '../spreadsheets/read-naptan.js';
 import { removeStationSuffix } from '../tidy-name.js';
 

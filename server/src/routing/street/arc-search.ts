@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
 
+import { memoizeByObject } from '../../collections/maps.js';
 import { type Costs, getArcCount, type TurnTable } from './street-graph.js';
 
 /** A point on a passable arc. `cost` is that of joining or leaving the network there. */
@@ -37,7 +38,7 @@ const estimateZero = () => 0;
  * A* over arcs rather than junctions, so that turns can have costs. The buffers are reused, so a
  * result must be read before the next `run`.
  */
-export class ArcSearch {
+class ArcSearch {
   /** The lowest known cost of entering each arc at its start. */
   private readonly entryCosts: Float64Array;
   /** The previous arc, or `~originIndex` for an arc entered from an origin. */
@@ -156,11 +157,5 @@ export class ArcSearch {
   }
 }
 
-const searchesByGraph = new WeakMap<TurnTable, ArcSearch>();
-
 /** Searches are synchronous, so one set of buffers serves every request on a graph. */
-export function getArcSearch(turns: TurnTable): ArcSearch {
-  const search = searchesByGraph.get(turns) ?? new ArcSearch(turns);
-  searchesByGraph.set(turns, search);
-  return search;
-}
+export const getArcSearch = memoizeByObject((turns: TurnTable) => new ArcSearch(turns));

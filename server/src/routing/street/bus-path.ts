@@ -1,4 +1,4 @@
-import { type Coordinate, computeDistanceM } from '../../geo/coordinate.js';
+import { type Coordinate, computeDistanceM } from '../../geo/index.js';
 import { getArcSearch } from './arc-search.js';
 import { getLineLengthM, type LatLon, traceRouteLine } from './route-line.js';
 import { findSnaps, listDestinations, listOrigins, type Snap } from './snapping.js';

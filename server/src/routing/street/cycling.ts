@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geo/coordinate.js';
+import type { Coordinate } from '../../geo/index.js';
 import type { ArcSpan } from './arc-search.js';
 import { type ElevationSummary, summarizeElevation } from './elevation-profile.js';
 import { getLineLengthM, getSpanLengthM, traceRouteLine } from './route-line.js';

@@ -1,4 +1,4 @@
-import { computeBearing } from '../../geo/coordinate.js';
+import { computeBearing } from '../../geo/index.js';
 import type { ArcSpan } from './arc-search.js';
 import type { RouteLine } from './route-line.js';
 import {

@@ -1,4 +1,4 @@
-import { type Coordinate, computeDistanceM } from '../../geo/coordinate.js';
+import { computeDistanceM, roundDegrees, type Coordinate } from '../../geo/index.js';
 import type { ArcSpan } from './arc-search.js';
 import { getEdge, getEdgeLengthM, isForwardArc, type StreetGraph } from './street-graph.js';
 
@@ -15,11 +15,6 @@ export interface RouteLine {
 }
 
 const MIN_POINT_SPACING_M = 0.05;
-
-/** Six decimal places are about 0.1 m. */
-export function roundDegrees(degrees: number): number {
-  return Math.round(degrees * 1e6) / 1e6;
-}
 
 /** If `from` and `to` are given, straight lines join them to the ends of the spans. */
 export function traceRouteLine(

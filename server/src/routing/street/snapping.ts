@@ -1,6 +1,13 @@
 import Flatbush from 'flatbush';
 
-import { type Coordinate, METRES_PER_DEGREE } from '../../geo/coordinate.js';
+import { memoizeByObject } from '../../collections/maps.js';
+import {
+  computeBoundsAround,
+  computeNearestFraction,
+  getLonScale,
+  METRES_PER_DEGREE,
+  type Coordinate,
+} from '../../geo/index.js';
 import type { ArcPosition } from './arc-search.js';
 import {
   type CostTable,
@@ -22,7 +29,7 @@ export interface Snap {
 const FIRST_SEARCH_RADIUS_M = 50;
 const JUNCTION_TOLERANCE_M = 0.5;
 
-const treesByData = new WeakMap<ArrayBufferLike, Flatbush>();
+const getSegmentTree = memoizeByObject((data: ArrayBufferLike) => Flatbush.from(data));
 
 /** An R-tree of the straight segments between consecutive points of each edge. */
 export function buildSegmentIndex({ pointEdges, pointLats, pointLons }: StreetGeometry): StreetGraph['segmentIndex'] {
@@ -67,16 +74,10 @@ export function findConnectedSnaps(
 export function findSnaps(graph: StreetGraph, coordinate: Coordinate, radiusM: number): Snap[] {
   if (!graph.segmentIndex) return [];
   const { data, startPoints } = graph.segmentIndex;
-  const tree = treesByData.get(data) ?? Flatbush.from(data);
-  treesByData.set(data, tree);
-
-  const { lat, lon } = coordinate;
-  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
-  const latRadius = radiusM / METRES_PER_DEGREE;
-  const lonRadius = radiusM / metresPerLonDegree;
+  const metresPerLonDegree = METRES_PER_DEGREE * getLonScale(coordinate.lat);
 
   const snapsByEdge = new Map<number, Snap>();
-  for (const segment of tree.search(lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius)) {
+  for (const segment of getSegmentTree(data).search(...computeBoundsAround(coordinate, radiusM))) {
     const snap = projectOntoSegment(graph, startPoints[segment], coordinate, metresPerLonDegree);
     if (snap.distanceM <= (snapsByEdge.get(snap.edge)?.distanceM ?? radiusM)) snapsByEdge.set(snap.edge, snap);
   }
@@ -94,9 +95,7 @@ function projectOntoSegment(
   const northM = (lat - pointLats[point]) * METRES_PER_DEGREE;
   const segmentEastM = (pointLons[point + 1] - pointLons[point]) * metresPerLonDegree;
   const segmentNorthM = (pointLats[point + 1] - pointLats[point]) * METRES_PER_DEGREE;
-  const squaredLength = segmentEastM ** 2 + segmentNorthM ** 2;
-  const projection = squaredLength > 0 ? (eastM * segmentEastM + northM * segmentNorthM) / squaredLength : 0;
-  const ratio = Math.min(1, Math.max(0, projection));
+  const ratio = computeNearestFraction(eastM, northM, segmentEastM, segmentNorthM);
 
   const edge = graph.pointEdges[point];
   const offsetM = pointOffsetsM[point] + ratio * (pointOffsetsM[point + 1] - pointOffsetsM[point]);

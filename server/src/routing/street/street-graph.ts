@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geo/coordinate.js';
+import type { Coordinate } from '../../geo/index.js';
 
 export const CYCLE_PROFILES = ['quickest', 'balanced', 'quietest'] as const;
 

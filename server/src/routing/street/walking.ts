@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geo/coordinate.js';
+import type { Coordinate } from '../../geo/index.js';
 import { getArcSearch } from './arc-search.js';
 import { traceRouteLine } from './route-line.js';
 import { findNearestSnap, listOrigins, type Snap } from './snapping.js';

@@ -25,7 +25,7 @@ export function buildDepartureIndex(lines: Line[], firstRunIds: Int32Array, node
   const departureCounts = new Int32Array(nodeCount);
   for (const { nodes, canBoard, runs } of lines) {
     for (let position = 0; position < nodes.length; position++)
-      departureCounts[nodes[position]] += canBoard[position] * runs.length;
+      departureCounts[nodes[position]] += canBoard[position] ? runs.length : 0;
   }
   const firstIndexes = computeFirstIndexes(departureCounts);
   const count = firstIndexes[nodeCount];

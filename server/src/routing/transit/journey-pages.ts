@@ -31,6 +31,7 @@ export interface JourneyPage {
 
 const FIRST_WINDOW_SECONDS = 90 * 60;
 const MIN_WINDOW_SECONDS = 30 * 60;
+const MAX_WINDOW_SECONDS = 6 * 3600;
 /** A page ends this long after its first journey, so that tonight's last bus is not listed with tomorrow's. */
 const MAX_PAGE_SPAN_SECONDS = 5 * 3600;
 const MAX_SEARCH_SECONDS = 7 * SECONDS_PER_DAY;
@@ -76,10 +77,11 @@ export function findPageJourneys(router: TransitRouter, query: TransitQuery, req
 
 /** Expects journeys to continue at the rate seen so far. While there are none, doubles the time searched. */
 function estimateWindowSeconds(searchedSeconds: number, foundCount: number, journeyCount: number): number {
-  const maxSeconds = Math.max(FIRST_WINDOW_SECONDS, searchedSeconds);
-  if (foundCount === 0) return maxSeconds;
-  const expectedSeconds = Math.ceil((searchedSeconds * (journeyCount - foundCount)) / foundCount);
-  return Math.max(MIN_WINDOW_SECONDS, Math.min(expectedSeconds, 2 * maxSeconds));
+  const expectedSeconds =
+    foundCount === 0
+      ? Math.max(FIRST_WINDOW_SECONDS, searchedSeconds)
+      : Math.ceil((searchedSeconds * (journeyCount - foundCount)) / foundCount);
+  return Math.max(MIN_WINDOW_SECONDS, Math.min(expectedSeconds, MAX_WINDOW_SECONDS));
 }
 
 /** Makes a page of at most `journeyCount` of the result of `findPageJourneys`. */

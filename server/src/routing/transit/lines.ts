@@ -1,3 +1,4 @@
+import type { CallSequence } from './call-sequences.js';
 import { getStartTime, type Run } from './runs.js';
 
 /**
@@ -5,9 +6,9 @@ import { getStartTime, type Run } from './runs.js';
  * position `p` are at index `r * nodes.length + p`, in seconds from the network's origin.
  */
 export interface Line {
-  nodes: Int32Array;
-  canBoard: Uint8Array;
-  canAlight: Uint8Array;
+  nodes: number[];
+  canBoard: boolean[];
+  canAlight: boolean[];
   runs: Run[];
   arrivals: Int32Array;
   departures: Int32Array;
@@ -40,26 +41,25 @@ export function buildLines(runs: Run[], origin: number): Line[] {
 }
 
 function createLine(runs: Run[], origin: number): Line {
-  const sequences = runs[0].map((datedTrip) => datedTrip.calls);
-  const positionCount = sequences.reduce((count, calls) => count + calls.nodes.length, 0);
-  const line: Line = {
-    nodes: new Int32Array(positionCount),
-    canBoard: new Uint8Array(positionCount),
-    canAlight: new Uint8Array(positionCount),
-    runs,
-    arrivals: new Int32Array(runs.length * positionCount),
-    departures: new Int32Array(runs.length * positionCount),
-  };
-  let position = 0;
-  for (const calls of sequences) {
-    for (let call = 0; call < calls.nodes.length; call++, position++) {
-      line.nodes[position] = calls.nodes[call];
-      line.canBoard[position] = Number(calls.canBoard[call] && position < sequences[0].nodes.length);
-      line.canAlight[position] = Number(calls.canAlight[call]);
-    }
-  }
+  const { nodes, canBoard, canAlight } = runs[0].map((datedTrip) => datedTrip.calls).reduce(appendContinuation);
+  const positionCount = nodes.length;
+  const [arrivals, departures] = [
+    new Int32Array(runs.length * positionCount),
+    new Int32Array(runs.length * positionCount),
+  ];
+  const line = { nodes, canBoard, canAlight, runs, arrivals, departures };
   runs.forEach((run, runIndex) => writeRunTimes(line, run, runIndex * positionCount, origin));
   return line;
+}
+
+/** The continuation is boarded as the first trip of its own run, so here it only lets passengers off. */
+function appendContinuation(calls: CallSequence, continuation: CallSequence): CallSequence {
+  return {
+    key: `${calls.key},${continuation.key}`,
+    nodes: calls.nodes.concat(continuation.nodes),
+    canBoard: calls.canBoard.concat(continuation.canBoard.map(() => false)),
+    canAlight: calls.canAlight.concat(continuation.canAlight),
+  };
 }
 
 function writeRunTimes({ arrivals, departures }: Line, run: Run, firstIndex: number, origin: number): void {

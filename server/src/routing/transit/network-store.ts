@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { getOrInsert } from '../../region/get-or-insert.js';
+import { getOrInsert } from '../../collections/maps.js';
 import { SECONDS_PER_DAY } from './calendar.js';
 import { buildCallSequences, type CallSequence } from './call-sequences.js';
 import type { LiveUpdates } from './live-updates.js';

@@ -3,7 +3,7 @@ import { addDays, getLocalDate, getServiceDateOrigin, isServiceActive, SECONDS_P
 import type { ServiceDate } from './calendar.js';
 import { applySkippedStops, type CallSequence } from './call-sequences.js';
 import type { LiveUpdates } from './live-updates.js';
-import type { Timetable } from './timetable.js';
+import { getArrivalTime, getDepartureTime, type Timetable } from './timetable.js';
 
 /** One trip on one service date, with live data applied. */
 export interface DatedTrip {
@@ -24,14 +24,17 @@ export interface DatedTrip {
  */
 export type Run = DatedTrip[];
 
-export interface RunInput {
+interface Period {
   timetable: Timetable;
-  callSequences: CallSequence[];
-  liveUpdates: LiveUpdates;
-  isStepFree: boolean;
   /** Epoch seconds. */
   fromTime: number;
   toTime: number;
+}
+
+export interface RunInput extends Period {
+  callSequences: CallSequence[];
+  liveUpdates: LiveUpdates;
+  isStepFree: boolean;
 }
 
 const MAX_TRIPS_PER_RUN = 3;
@@ -43,13 +46,7 @@ const MAX_TRIP_DAYS = 2;
 
 /** Returns the runs that are on the road at some time between `fromTime` and `toTime`. */
 export function listRuns(input: RunInput): Run[] {
-  const { timeZone } = input.timetable;
-  const firstDate = addDays(getLocalDate(input.fromTime * 1000, timeZone), -MAX_TRIP_DAYS);
-  const datedTrips: DatedTrip[] = [];
-  for (let date = firstDate; getServiceDateOrigin(date, timeZone) <= input.toTime; date = addDays(date, 1)) {
-    for (const datedTrip of listDatedTrips(input, date)) datedTrips.push(datedTrip);
-  }
-
+  const datedTrips = listServiceDates(input).flatMap((serviceDate) => listDatedTrips(input, serviceDate));
   const continuations = findContinuations(input.timetable, datedTrips);
   return datedTrips.map((datedTrip) => {
     const run = [datedTrip];
@@ -57,6 +54,32 @@ export function listRuns(input: RunInput): Run[] {
     for (; next && run.length < MAX_TRIPS_PER_RUN; next = continuations.get(next)) run.push(next);
     return run;
   });
+}
+
+/** Tells whether any trip that calls at one of `stopIndexes` is scheduled to be on the road during the period. */
+export function hasScheduledTrip(period: Period, stopIndexes: Set<number>): boolean {
+  const { timetable, fromTime, toTime } = period;
+  const trips = timetable.patterns
+    .filter((pattern) => pattern.stopIndexes.some((stopIndex) => stopIndexes.has(stopIndex)))
+    .flatMap((pattern) => pattern.tripIndexes.map((tripIndex) => timetable.trips[tripIndex]));
+  return listServiceDates(period).some((serviceDate) => {
+    const origin = getServiceDateOrigin(serviceDate, timetable.timeZone);
+    return trips.some(
+      (trip) =>
+        origin + getDepartureTime(timetable, trip, 0) <= toTime &&
+        origin + getArrivalTime(timetable, trip, timetable.patterns[trip.patternIndex].stopIndexes.length - 1) >=
+          fromTime &&
+        isServiceActive(timetable.services[trip.serviceIndex], serviceDate),
+    );
+  });
+}
+
+/** Returns the service dates whose trips can be on the road during the period. */
+function listServiceDates({ timetable: { timeZone }, fromTime, toTime }: Period): ServiceDate[] {
+  const dates: ServiceDate[] = [];
+  let date = addDays(getLocalDate(fromTime * 1000, timeZone), -MAX_TRIP_DAYS);
+  for (; getServiceDateOrigin(date, timeZone) <= toTime; date = addDays(date, 1)) dates.push(date);
+  return dates;
 }
 
 function listDatedTrips(input: RunInput, serviceDate: ServiceDate): DatedTrip[] {

@@ -1,4 +1,4 @@
-import { getOrInsert } from '../../region/get-or-insert.js';
+import { getOrInsert } from '../../collections/maps.js';
 import { findFirstDeparture } from './departure-index.js';
 import type { Endpoint, SearchSpace } from './search-space.js';
 

@@ -17,11 +17,8 @@ export interface Transfers {
   distancesM: Int32Array;
 }
 
-interface Transfer {
-  toNode: number;
-  durationSeconds: number;
-  distanceM: number;
-}
+/** Parallel arrays, in any order. */
+type TransferList = Record<'fromNodes' | 'toNodes' | 'durations' | 'distancesM', number[]>;
 
 export interface TransferInput {
   timetable: Timetable;
@@ -47,7 +44,7 @@ export function buildTransfers({
   const { nodes, nodeIndexesByStop } = stopNodes;
   const rulesByStopPair = groupRulesByStopPair(timetable);
   const trainStops = listServedStops(timetable, 'train');
-  const transfersByNode: Transfer[][] = nodes.map(() => []);
+  const list: TransferList = { fromNodes: [], toNodes: [], durations: [], distancesM: [] };
 
   function addTransfers(fromStop: number, toStop: number, distanceM: number): void {
     if (!isStopUsable(timetable, fromStop, mobility) || !isStopUsable(timetable, toStop, mobility)) return;
@@ -59,9 +56,10 @@ export function buildTransfers({
       for (const toNode of nodeIndexesByStop[toStop]) {
         const rule = pairRules?.find((candidate) => matchesNodes(candidate, nodes[fromNode], nodes[toNode]));
         if (rule?.type === 'forbidden') continue;
-        const durationSeconds = rule ? Math.max(walkSeconds, rule.minimumSeconds) : walkSeconds + marginSeconds;
-        if (direction === 'forward') transfersByNode[fromNode].push({ toNode, durationSeconds, distanceM });
-        else transfersByNode[toNode].push({ toNode: fromNode, durationSeconds, distanceM });
+        list.fromNodes.push(direction === 'forward' ? fromNode : toNode);
+        list.toNodes.push(direction === 'forward' ? toNode : fromNode);
+        list.durations.push(rule ? Math.max(walkSeconds, rule.minimumSeconds) : walkSeconds + marginSeconds);
+        list.distancesM.push(distanceM);
       }
     }
   }
@@ -76,7 +74,7 @@ export function buildTransfers({
       addTransfers(fromStop, toStop, Math.round(computeDistanceM(stop, timetable.stops[toStop])));
     }
   });
-  return packTransfers(transfersByNode);
+  return groupTransfers(list, nodes.length);
 }
 
 /** Returns the rules by origin stop and destination stop, the most specific first. */
@@ -115,12 +113,17 @@ function matchesNodes(rule: TransferRule, from: StopNode, to: StopNode): boolean
   );
 }
 
-function packTransfers(transfersByNode: Transfer[][]): Transfers {
-  const transfers = transfersByNode.flat();
-  return {
-    firstIndexes: computeFirstIndexes(transfersByNode.map(({ length }) => length)),
-    toNodes: new Int32Array(transfers.map((transfer) => transfer.toNode)),
-    durations: new Int32Array(transfers.map((transfer) => transfer.durationSeconds)),
-    distancesM: new Int32Array(transfers.map((transfer) => transfer.distanceM)),
-  };
+function groupTransfers(list: TransferList, nodeCount: number): Transfers {
+  const transferCounts = new Int32Array(nodeCount);
+  for (const fromNode of list.fromNodes) transferCounts[fromNode]++;
+  const firstIndexes = computeFirstIndexes(transferCounts);
+  const [toNodes, durations, distancesM] = Array.from({ length: 3 }, () => new Int32Array(list.fromNodes.length));
+  const nextIndexes = firstIndexes.slice();
+  list.fromNodes.forEach((fromNode, listIndex) => {
+    const index = nextIndexes[fromNode]++;
+    toNodes[index] = list.toNodes[listIndex];
+    durations[index] = list.durations[listIndex];
+    distancesM[index] = list.distancesM[listIndex];
+  });
+  return { firstIndexes, toNodes, durations, distancesM };
 }

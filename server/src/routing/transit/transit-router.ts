@@ -1,4 +1,4 @@
-import { getOrInsert } from '../../region/get-or-insert.js';
+import { getOrInsert } from '../../collections/maps.js';
 import { SECONDS_PER_DAY } from './calendar.js';
 import { buildJourney, type Journey } from './journey.js';
 import { createLabels, type Labels } from './labels.js';
@@ -7,6 +7,7 @@ import { toNetworkTime, type Network } from './network.js';
 import { findRunSequences, type RaptorQuery, type RunSequence } from './raptor.js';
 import { computeWalkSeconds, DEFAULT_ROUTING_RULES } from './routing-rules.js';
 import type { Mobility, RoutingRules, StopWalk } from './routing-rules.js';
+import { hasScheduledTrip } from './runs.js';
 import type { Endpoint, SearchSpace } from './search-space.js';
 import { chooseStops } from './stop-choice.js';
 import type { Timetable } from './timetable.js';
@@ -65,6 +66,8 @@ export class TransitRouter {
    */
   findWindowJourneys(query: TransitQuery, window: TimeWindow): Journey[] {
     return splitAtUtcMidnight(window).flatMap(({ fromTime, toTime }) => {
+      const isAnotherDay = getUtcDayStart(fromTime) !== getUtcDayStart(query.time);
+      if (isAnotherDay && !this.areBothEndsServed(query, { fromTime, toTime })) return [];
       const space = this.getSearchSpace({ ...query, time: fromTime });
       const times = [fromTime, toTime].map((time) => toNetworkTime(space.network, time));
       const startTimes = { firstStartTime: Math.min(...times), lastStartTime: Math.max(...times) };
@@ -80,6 +83,15 @@ export class TransitRouter {
       createLabels(query.network, this.rules.maxChanges + 1),
     );
     return findRunSequences(query, labels);
+  }
+
+  /** Spares building a network for each day of the week on the way to a place that has one bus a week, or none. */
+  private areBothEndsServed({ accessWalks, egressWalks }: TransitQuery, { fromTime, toTime }: TimeWindow): boolean {
+    const margin = this.rules.maxDurationSeconds;
+    const period = { timetable: this.timetable, fromTime: fromTime - margin, toTime: toTime + margin };
+    return [accessWalks, egressWalks].every((walks) =>
+      hasScheduledTrip(period, new Set(walks.map((walk) => walk.stopIndex))),
+    );
   }
 
   /** One search from the start of the window, free to wait until its end, is far cheaper than one for each start time. */
