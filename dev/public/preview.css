@@ -168,6 +168,7 @@ html.large-text .text-figure {
 }
 
 /* Tailwind's reset would override the colour that react-native-web sets from `placeholderTextColor`. */
-#root ::placeholder {
+#root ::placeholder,
+#root :placeholder-shown {
   color: var(--placeholderTextColor);
 }

@@ -5,11 +5,14 @@ import { expect, type Page } from '@playwright/test';
 
 import { waitForMap } from './map';
 
+const STANDARD_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } };
+
 const VARIANTS = {
-  light: { colorScheme: 'light', width: 390, height: 844, hasLargeText: false },
-  dark: { colorScheme: 'dark', width: 390, height: 844, hasLargeText: false },
-  narrow: { colorScheme: 'light', width: 320, height: 640, hasLargeText: false },
-  'large-text': { colorScheme: 'light', width: 390, height: 844, hasLargeText: true },
+  light: { ...STANDARD_PHONE, colorScheme: 'light', hasLargeText: false },
+  dark: { ...STANDARD_PHONE, colorScheme: 'dark', hasLargeText: false },
+  narrow: { ...SMALL_PHONE, colorScheme: 'light', hasLargeText: false },
+  'large-text': { ...STANDARD_PHONE, colorScheme: 'light', hasLargeText: true },
 } as const;
 
 type Variant = (typeof VARIANTS)[keyof typeof VARIANTS];
@@ -19,9 +22,11 @@ const SELECTED_VARIANT_NAMES = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Ob
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MAX_SETTLE_ATTEMPTS = 8;
 
-async function applyVariant(page: Page, { colorScheme, width, height, hasLargeText }: Variant) {
+async function applyVariant(page: Page, { colorScheme, viewport, insets, hasLargeText }: Variant) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.emulateMedia({ colorScheme });
-  await page.setViewportSize({ width, height });
+  await page.setViewportSize(viewport);
   await page.evaluate((changes) => window.updateDeviceSettings(changes), { hasLargeText });
 }
 

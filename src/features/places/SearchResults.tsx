@@ -3,7 +3,7 @@ import { computeDistanceM, type Coordinate } from '@/shared/geo/coordinate';
 import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
 import { useRegion } from '@/shared/platform/PlatformProvider';
 import { formatCount } from '@/shared/text/format-count';
-import { joinSpokenParts } from '@/shared/text/join-parts';
+import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
 import type { ColorToken } from '@/shared/theme/palette';
 import {
   DividedList,
@@ -33,6 +33,12 @@ const RESULT_ICONS: Record<Schema<'PlaceKind'>, { icon: IconName; iconColor?: Co
   postcode: { icon: 'mail-outline' },
 };
 
+/** Moves a stop's qualifier, as in "High Street (Stand A)", to the second line so that names are quick to scan. */
+function getRowText({ kind, label, description }: Schema<'PlaceResult'>) {
+  const [, name, qualifier] = (kind === 'stop' && /^(.+) \(([^()]+)\)$/.exec(label)) || [];
+  return { title: name ?? label, subtitle: joinParts(description, qualifier) };
+}
+
 interface SearchResultsProps {
   text: string;
   position: Coordinate | undefined;
@@ -53,8 +59,7 @@ export function SearchResults({ text, position, onChoose, onChooseOnMap }: Searc
       <ListRow
         key={result.id}
         {...RESULT_ICONS[result.kind]}
-        title={result.label}
-        subtitle={result.description}
+        {...getRowText(result)}
         trailing={distanceM === undefined ? null : <Text variant="supporting">{formatDistance(distanceM)}</Text>}
         accessibilityLabel={joinSpokenParts(
           result.label,

@@ -5,18 +5,21 @@ import { MapView, type MapViewProps } from '@/shared/map/MapView';
 import { useTheme } from '@/shared/theme/ThemeScope';
 
 import { buildJourneyOverlay } from './journey-overlay';
-import type { JourneyOption, JourneyRequest } from './types';
+import type { JourneyOption, JourneyRequest, Step } from './types';
 
-interface JourneyMapProps extends Pick<MapViewProps, 'padding' | 'camera'> {
+const STEP_ZOOM = 17;
+
+interface JourneyMapProps extends Pick<MapViewProps, 'padding'> {
   request: JourneyRequest;
   option: JourneyOption | undefined;
   /** Every option; those other than `option` are drawn dimmed and can be pressed. */
   options?: JourneyOption[];
+  /** Marked and shown close up, in place of the whole journey. */
+  shownStep?: Step;
   onOptionPress?(optionId: string): void;
 }
 
-/** Fits the whole journey unless `camera` is given. */
-export function JourneyMap({ request, option, options, padding, camera, onOptionPress }: JourneyMapProps) {
+export function JourneyMap({ request, option, options, padding, shownStep, onOptionPress }: JourneyMapProps) {
   const { colors } = useTheme();
   const { position } = useUserLocation();
 
@@ -41,9 +44,13 @@ export function JourneyMap({ request, option, options, padding, camera, onOption
     <MapView
       accessibilityLabel={`Map of the route from ${request.from.label} to ${request.to.label}`}
       lines={lines}
-      markers={markers}
+      markers={
+        shownStep
+          ? [...markers, { kind: 'transfer', lat: shownStep.lat, lon: shownStep.lon, color: colors.accent }]
+          : markers
+      }
       userPosition={position}
-      camera={camera ?? { fit: coordinates }}
+      camera={shownStep ? { center: shownStep, zoom: STEP_ZOOM } : { fit: coordinates }}
       padding={padding}
       onLinePress={onOptionPress}
     />

@@ -2,7 +2,7 @@ import { joinSpokenParts } from '@/shared/text/join-parts';
 import type { RouteAppearance } from '@/shared/theme/route-color';
 import { getEpochMs, MINUTE_MS, type Instant } from '@/shared/time/london-time';
 
-import type { Leg } from './types';
+import type { JourneyOption, Leg } from './types';
 
 export function isRide(leg: Leg): boolean {
   return leg.mode === 'bus' || leg.mode === 'train';
@@ -32,12 +32,12 @@ export function countMinutesBetween(start: Instant, end: Instant): number {
   return Math.floor(getEpochMs(end) / MINUTE_MS) - Math.floor(getEpochMs(start) / MINUTE_MS);
 }
 
-export function getLegMinutes(leg: Leg): number {
+function getLegMinutes(leg: Leg): number {
   return Math.max(1, Math.round((getEpochMs(leg.end) - getEpochMs(leg.start)) / MINUTE_MS));
 }
 
 /** Negative when the vehicle is early. */
-export function getDelayMinutes(leg: Leg): number {
+function getDelayMinutes(leg: Leg): number {
   return countMinutesBetween(leg.scheduledStart ?? leg.start, leg.start);
 }
 
@@ -45,4 +45,9 @@ export function formatPunctuality(leg: Leg): string {
   const delayMinutes = getDelayMinutes(leg);
   if (delayMinutes === 0) return 'On time';
   return `${Math.abs(delayMinutes)} min ${delayMinutes > 0 ? 'late' : 'early'}`;
+}
+
+/** A leg that is the whole journey takes the journey's duration, so that one screen never shows two roundings of it. */
+export function getShownLegMinutes(leg: Leg, option: JourneyOption): number {
+  return option.legs.length === 1 ? option.durationMin : getLegMinutes(leg);
 }

@@ -8,9 +8,9 @@ import {
   formatSpokenDuration,
   formatTime,
 } from '@/shared/time/format-time';
-import { getEpochMs, getLondonDate, HOUR_MS, MINUTE_MS } from '@/shared/time/london-time';
+import { getEpochMs, getLondonDate, HOUR_MS, MINUTE_MS, type Instant } from '@/shared/time/london-time';
 
-import { formatRideName, formatVehicleName, getLegMinutes, isRide } from './legs';
+import { formatRideName, formatVehicleName, getShownLegMinutes, isRide } from './legs';
 import type { JourneyOption, JourneyRequest, Leg } from './types';
 
 const MAX_COUNTDOWN_MINUTES = 59;
@@ -33,10 +33,10 @@ export function formatOptionSummary(option: JourneyOption): string {
   return joinParts(formatChanges(option), option.walkM > 0 ? `${formatDistance(option.walkM)} walk` : 'no walking');
 }
 
-/** The option's day, unless it is today. */
-export function formatOptionDay(option: JourneyOption, nowMs: number): string | undefined {
+/** The option's day, unless it is the day of `impliedInstant`, which the screen already shows. */
+export function formatOptionDay(option: JourneyOption, impliedInstant: Instant, nowMs: number): string | undefined {
   const date = getLondonDate(option.departAt);
-  return date === getLondonDate(nowMs) ? undefined : formatRelativeDate(date, nowMs);
+  return date === getLondonDate(impliedInstant) ? undefined : formatRelativeDate(date, nowMs);
 }
 
 export function isAccessUnconfirmed(option: JourneyOption): boolean {
@@ -75,18 +75,18 @@ export function getBoarding(option: JourneyOption, nowMs: number): Boarding {
   };
 }
 
-function formatSpokenLeg(leg: Leg): string {
-  return isRide(leg) ? formatRideName(leg) : `walk ${formatSpokenDuration(getLegMinutes(leg))}`;
+function formatSpokenLeg(leg: Leg, option: JourneyOption): string {
+  if (!isRide(leg)) return `walk ${formatSpokenDuration(getShownLegMinutes(leg, option))}`;
+  return leg.routeNumber ? formatRideName(leg) : `${formatRideName(leg)} to ${leg.headsign ?? leg.toName}`;
 }
 
-export function formatSpokenOption(option: JourneyOption, tag: string | undefined, nowMs: number): string {
+export function formatSpokenOption(option: JourneyOption, labels: (string | undefined)[], nowMs: number): string {
   return joinSpokenParts(
     `Leave ${formatTime(option.departAt)}`,
     `arrive ${formatArrivalTime(option.arriveAt)}`,
-    formatOptionDay(option, nowMs),
     formatSpokenDuration(option.durationMin),
-    tag,
-    option.legs.map(formatSpokenLeg).join(' then '),
+    ...labels,
+    option.legs.map((leg) => formatSpokenLeg(leg, option)).join(' then '),
     getBoarding(option, nowMs).spokenText,
     option.legs.some(isRide) && formatChanges(option),
     `${formatSpokenDistance(option.walkM)} of walking`,

@@ -30,7 +30,7 @@ async function getPositionWithTimeout(location: LocationAdapter): Promise<Positi
   }
 }
 
-/** Never rejects. A position outside `coverage` is withheld, so that no screen can draw or use it. */
+/** A position outside `coverage` is withheld, so that no screen can draw or use it. */
 export async function locateUser(
   location: LocationAdapter,
   coverage: MultiPolygon,

@@ -28,7 +28,7 @@ export function TabHeader({ title, subtitle, trailing }: HeaderProps) {
   );
 }
 
-export function BackButton({ variant }: { variant?: 'floating' }) {
+function BackButton({ variant }: { variant?: 'floating' }) {
   const navigation = useNavigation();
   return <IconButton icon="chevron-back" label="Back" variant={variant} onPress={() => navigation.goBack()} />;
 }

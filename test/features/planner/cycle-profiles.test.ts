@@ -1,4 +1,4 @@
-import { formatComparison, formatProfileNames, listRoadShares } from '@/features/planner/cycle/cycle-profiles';
+import { formatRouteNote, formatProfileNames, listRoadShares } from '@/features/planner/cycle/cycle-profiles';
 
 import { buildCycleOption } from './journey-fixtures';
 
@@ -10,7 +10,7 @@ test('compares a quieter route with the quickest', () => {
     roadMix: { trafficFreeM: 0, quietM: 1000, busyM: 1650 },
   });
 
-  expect(formatComparison(quietest, [quietest, quickest])).toBe(
+  expect(formatRouteNote(quietest, [quietest, quickest])).toBe(
     '3 min longer than Quickest, with 1.4\u00A0km less on busy roads.',
   );
 });
@@ -25,4 +25,10 @@ test('makes road shares add up to 100', () => {
   const shares = listRoadShares(buildCycleOption({ roadMix: { trafficFreeM: 100, quietM: 100, busyM: 100 } }));
 
   expect(shares.map((share) => share.percent)).toEqual([34, 33, 33]);
+});
+
+test('mentions a stretch of pushing', () => {
+  const option = buildCycleOption({ walkM: 120 });
+
+  expect(formatRouteNote(option, [option])).toMatch(/You'll push for 120\sm\.$/);
 });

@@ -81,6 +81,7 @@ export function buildCycleOption(overrides: Partial<JourneyOption> = {}) {
     cycleProfiles: ['quietest'],
     distanceM: 3100,
     climbM: 38,
+    walkM: 0,
     roadMix: { trafficFreeM: 1800, quietM: 1050, busyM: 250 },
     elevationProfile: [
       { distanceM: 0, elevationM: 52 },

@@ -4,7 +4,7 @@ import { joinSpokenParts } from '@/shared/text/join-parts';
 import { Card, Icon, Text } from '@/shared/ui';
 
 import type { JourneyOption } from '../types';
-import { formatComparison, formatProfileNames, formatSpokenFigures, formatSpokenRoadMix } from './cycle-profiles';
+import { formatRouteNote, formatProfileNames, formatSpokenFigures, formatSpokenRoadMix } from './cycle-profiles';
 import { CycleFigures } from './CycleFigures';
 import { RoadMixBar } from './RoadMixBar';
 
@@ -16,17 +16,17 @@ interface CycleOptionCardProps {
 
 export function CycleOptionCard({ option, options, onPress }: CycleOptionCardProps) {
   const title = formatProfileNames(option);
-  const comparison = formatComparison(option, options);
+  const note = formatRouteNote(option, options);
   return (
     <Card
       className="gap-3"
-      accessibilityLabel={joinSpokenParts(title, formatSpokenFigures(option), formatSpokenRoadMix(option), comparison)}
+      accessibilityLabel={joinSpokenParts(title, formatSpokenFigures(option), formatSpokenRoadMix(option), note)}
       onPress={onPress}
     >
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-1">
           <Text variant="title">{title}</Text>
-          <Text variant="supporting">{comparison}</Text>
+          <Text variant="supporting">{note}</Text>
         </View>
         <Icon name="chevron-forward" size={16} color="foreground-secondary" />
       </View>

@@ -1,7 +1,7 @@
 import { Section, SegmentedControl, Text } from '@/shared/ui';
 
 import type { CycleProfile, JourneyOption } from '../types';
-import { CYCLE_PROFILE_OPTIONS, formatComparison } from './cycle-profiles';
+import { CYCLE_PROFILE_OPTIONS, formatRouteNote } from './cycle-profiles';
 import { CycleFigures } from './CycleFigures';
 import { ElevationChart } from './ElevationChart';
 import { RoadMixBar } from './RoadMixBar';
@@ -27,7 +27,7 @@ export function CycleRoutePanel({ option, options, profile, onProfileChange }: C
       <Section title="What you'll ride on">
         <RoadMixBar option={option} />
       </Section>
-      <Text variant="supporting">{formatComparison(option, options)}</Text>
+      <Text variant="supporting">{formatRouteNote(option, options)}</Text>
     </>
   );
 }

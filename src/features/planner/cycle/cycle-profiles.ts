@@ -4,8 +4,8 @@ import { formatDuration, formatSpokenDuration } from '@/shared/time/format-time'
 
 import type { CycleProfile, JourneyOption } from '../types';
 
-/** A smaller difference on busy roads is not worth mentioning. */
-const MIN_BUSY_DIFFERENCE_M = 50;
+/** A shorter stretch of pushing or of busy road is not worth mentioning. */
+const MIN_MENTIONED_DISTANCE_M = 50;
 
 export const CYCLE_PROFILES: Record<CycleProfile, { label: string; description: string }> = {
   quickest: { label: 'Quickest', description: 'The shortest time, even on busy roads.' },
@@ -54,7 +54,7 @@ export function listRoadShares({ roadMix }: JourneyOption) {
 }
 
 /** What the route costs or gains against the others. */
-export function formatComparison(option: JourneyOption, options: JourneyOption[]): string {
+function formatComparison(option: JourneyOption, options: JourneyOption[]): string {
   const quickest = findProfileOption(options, 'quickest');
   if (options.length === 1) return 'The quickest way is also the quietest.';
   if (!quickest || quickest === option) return CYCLE_PROFILES.quickest.description;
@@ -63,9 +63,17 @@ export function formatComparison(option: JourneyOption, options: JourneyOption[]
   const savedBusyM = (quickest.roadMix?.busyM ?? 0) - (option.roadMix?.busyM ?? 0);
   const time =
     extraMinutes > 0 ? `${formatDuration(extraMinutes)} longer than Quickest` : 'About the same time as Quickest';
-  return savedBusyM >= MIN_BUSY_DIFFERENCE_M
+  return savedBusyM >= MIN_MENTIONED_DISTANCE_M
     ? `${time}, with ${formatDistance(savedBusyM)} less on busy roads.`
     : `${time}.`;
+}
+
+/** The comparison with the other routes, and any pushing. */
+export function formatRouteNote(option: JourneyOption, options: JourneyOption[]): string {
+  const comparison = formatComparison(option, options);
+  return option.walkM >= MIN_MENTIONED_DISTANCE_M
+    ? `${comparison} You'll push for ${formatDistance(option.walkM)}.`
+    : comparison;
 }
 
 export function formatSpokenFigures(option: JourneyOption): string {

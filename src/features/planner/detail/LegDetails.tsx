@@ -7,16 +7,15 @@ import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
 import { formatDuration, formatSpokenDuration, formatTime } from '@/shared/time/format-time';
 import { LiveLabel, RouteBadge, Text } from '@/shared/ui';
 
-import { formatPunctuality, formatRideName, getLegMinutes, getLegRoute } from '../legs';
+import { formatPunctuality, formatRideName, getLegRoute } from '../legs';
 import type { Leg, Step } from '../types';
 import { UnconfirmedAccessLabel } from '../UnconfirmedAccessLabel';
 import { Disclosure } from './Disclosure';
 import { StepList } from './StepList';
 
-export function RideDetails({ leg }: { leg: Leg }) {
+export function RideDetails({ leg, minutes }: { leg: Leg; minutes: number }) {
   const stops = leg.intermediateStops ?? [];
   const stopCount = formatCount(stops.length + 1, 'stop');
-  const minutes = getLegMinutes(leg);
   const summary = joinParts(stopCount, formatDuration(minutes));
   const headsign = `to ${leg.headsign ?? leg.toName}`;
   const spokenStatus = leg.isLive ? `live, ${formatPunctuality(leg).replace(' min ', ' minutes ')}` : 'scheduled';
@@ -66,13 +65,13 @@ export function RideDetails({ leg }: { leg: Leg }) {
 
 interface StreetLegDetailsProps {
   leg: Leg;
+  minutes: number;
   isInitiallyExpanded: boolean;
   onStepPress(step: Step): void;
 }
 
-export function StreetLegDetails({ leg, isInitiallyExpanded, onStepPress }: StreetLegDetailsProps) {
+export function StreetLegDetails({ leg, minutes, isInitiallyExpanded, onStepPress }: StreetLegDetailsProps) {
   const verb = leg.mode === 'cycle' ? 'Cycle' : 'Walk';
-  const minutes = getLegMinutes(leg);
   return (
     <Disclosure
       summary={joinParts(`${verb} ${formatDuration(minutes)}`, formatDistance(leg.distanceM))}

@@ -10,15 +10,13 @@ import { Button, DurationMeasure, MapPanelLayout, Text } from '@/shared/ui';
 
 import { formatProfileNames, getCycleDistanceM } from '../cycle/cycle-profiles';
 import { JourneyMap } from '../JourneyMap';
-import { isRide } from '../legs';
+import { getShownLegMinutes, isRide } from '../legs';
 import { formatOptionDay, formatOptionSummary, formatTimeRange } from '../option-text';
 import type { JourneyOption, Step } from '../types';
 import { useJourneyOptions } from '../useJourneyOptions';
 import { RideDetails, StreetLegDetails } from './LegDetails';
 import { buildTimeline, type TimelineEntry } from './timeline';
 import { TimelineRow } from './TimelineRow';
-
-const STEP_ZOOM = 17;
 
 function formatCycleSummary(option: JourneyOption): string {
   return joinParts(
@@ -40,20 +38,21 @@ export function RouteDetailScreen({ route }: ScreenProps<'RouteDetail'>) {
     if (waitMinutes !== undefined)
       return <Text variant="supporting">{joinParts('Change here', `${formatDuration(waitMinutes)} wait`)}</Text>;
     if (!leg) return null;
-    if (isRide(leg)) return <RideDetails leg={leg} />;
-    return <StreetLegDetails leg={leg} isInitiallyExpanded={option.legs.length === 1} onStepPress={setShownStep} />;
+    const minutes = getShownLegMinutes(leg, option);
+    if (isRide(leg)) return <RideDetails leg={leg} minutes={minutes} />;
+    return (
+      <StreetLegDetails
+        leg={leg}
+        minutes={minutes}
+        isInitiallyExpanded={option.legs.length === 1}
+        onStepPress={setShownStep}
+      />
+    );
   }
 
   return (
     <MapPanelLayout
-      renderMap={(padding) => (
-        <JourneyMap
-          request={request}
-          option={option}
-          padding={padding}
-          camera={shownStep && { center: shownStep, zoom: STEP_ZOOM }}
-        />
-      )}
+      renderMap={(padding) => <JourneyMap request={request} option={option} padding={padding} shownStep={shownStep} />}
       headerTrailing={shownStep && <Button isFloating label="Whole route" onPress={() => setShownStep(undefined)} />}
       footer={
         <Button icon="navigate" label="Start" onPress={() => navigation.navigate('Tracking', { option, request })} />
@@ -69,7 +68,7 @@ export function RouteDetailScreen({ route }: ScreenProps<'RouteDetail'>) {
         <Text variant="supporting">
           {request.mode === 'cycle'
             ? formatCycleSummary(option)
-            : joinParts(formatOptionDay(option, nowMs), formatOptionSummary(option))}
+            : joinParts(formatOptionDay(option, nowMs, nowMs), formatOptionSummary(option))}
         </Text>
       </View>
       <View>

@@ -4,30 +4,37 @@ import { View } from 'react-native';
 import { joinParts } from '@/shared/text/join-parts';
 import { Card, DurationMeasure, Icon, LiveLabel, RouteBadge, Text } from '@/shared/ui';
 
-import { getLegMinutes, getLegRoute, isRide } from '../legs';
+import { getLegRoute, getShownLegMinutes, isRide } from '../legs';
 import {
-  formatOptionDay,
   formatOptionSummary,
   formatSpokenOption,
   formatTimeRange,
   getBoarding,
   isAccessUnconfirmed,
 } from '../option-text';
-import type { JourneyOption, Leg } from '../types';
+import type { JourneyOption } from '../types';
 import { UnconfirmedAccessLabel } from '../UnconfirmedAccessLabel';
 
-function LegStrip({ legs }: { legs: Leg[] }) {
+function LegStrip({ option }: { option: JourneyOption }) {
   return (
     <View className="min-h-7 flex-row flex-wrap items-center gap-1">
-      {legs.map((leg, index) => (
+      {option.legs.map((leg, index) => (
         <Fragment key={index}>
           {index > 0 && <Icon name="chevron-forward" size={12} color="foreground-secondary" />}
           {isRide(leg) ? (
-            <RouteBadge {...getLegRoute(leg)} />
+            <View className="shrink flex-row items-center gap-1.5">
+              <RouteBadge {...getLegRoute(leg)} />
+              {/* A train has no number, so its destination identifies it. */}
+              {!leg.routeNumber && (
+                <Text variant="supporting" numberOfLines={1} className="shrink">
+                  {leg.headsign}
+                </Text>
+              )}
+            </View>
           ) : (
             <View className="flex-row items-center">
               <Icon name="walk" size={17} color="foreground-secondary" />
-              <Text variant="supporting">{getLegMinutes(leg)}</Text>
+              <Text variant="supporting">{getShownLegMinutes(leg, option)}</Text>
             </View>
           )}
         </Fragment>
@@ -38,19 +45,20 @@ function LegStrip({ legs }: { legs: Leg[] }) {
 
 interface TransitOptionCardProps {
   option: JourneyOption;
-  tag: string | undefined;
+  /** The day and the tag, where they apply. */
+  labels: (string | undefined)[];
   nowMs: number;
   isSelected?: boolean;
   onPress(): void;
 }
 
-export function TransitOptionCard({ option, tag, nowMs, isSelected, onPress }: TransitOptionCardProps) {
+export function TransitOptionCard({ option, labels, nowMs, isSelected, onPress }: TransitOptionCardProps) {
   const boarding = getBoarding(option, nowMs);
-  const eyebrow = joinParts(formatOptionDay(option, nowMs), tag);
+  const eyebrow = joinParts(...labels);
   return (
     <Card
       className="gap-2"
-      accessibilityLabel={formatSpokenOption(option, tag, nowMs)}
+      accessibilityLabel={formatSpokenOption(option, labels, nowMs)}
       isSelected={isSelected}
       onPress={onPress}
     >
@@ -65,7 +73,7 @@ export function TransitOptionCard({ option, tag, nowMs, isSelected, onPress }: T
           <DurationMeasure minutes={option.durationMin} />
         </View>
       </View>
-      <LegStrip legs={option.legs} />
+      <LegStrip option={option} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
         {boarding.isLive ? (
           <LiveLabel text={boarding.text} />

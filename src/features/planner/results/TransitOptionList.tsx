@@ -3,7 +3,7 @@ import { useIsOnline } from '@/shared/api/useIsOnline';
 import { useNow } from '@/shared/time/useNow';
 import { Banner, Button, showToast } from '@/shared/ui';
 
-import { formatOtherDayNotice } from '../option-text';
+import { formatOptionDay, formatOtherDayNotice } from '../option-text';
 import type { JourneyOption, JourneyRequest } from '../types';
 import type { JourneyOptionsQuery } from '../useJourneyOptions';
 import { assignTags } from './option-tags';
@@ -53,7 +53,7 @@ export function TransitOptionList({ query, request, selectedOptionId, onOptionPr
         <TransitOptionCard
           key={option.id}
           option={option}
-          tag={tags.get(option.id)}
+          labels={[formatOptionDay(option, request.when ?? nowMs, nowMs), tags.get(option.id)]}
           nowMs={nowMs}
           isSelected={option.id === selectedOptionId}
           onPress={() => onOptionPress(option)}
