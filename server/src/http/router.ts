@@ -29,7 +29,8 @@ function createRequestHandler(route: Route, context: AppContext): RequestHandler
     // Authentication comes first so that an anonymous caller cannot make the server buffer an upload.
     const caller = await authenticateCaller(route.access, request, context);
     await readBody?.(request, response);
-    if (caller) response.set('Cache-Control', 'no-store');
+    // A phone's HTTP cache would otherwise write search text to disk, and could reuse old departures.
+    response.set('Cache-Control', 'no-store');
 
     const result = await route.handler({
       params: route.params && parseInput(route.params, request.params, 'path'),
