@@ -32,7 +32,7 @@ function DepartureLine({ departure, hasTime }: { departure: RideDeparture; hasTi
 }
 
 export function GuidanceCard({ guidance }: { guidance: Guidance }) {
-  const { label, symbol, figure, spokenFigure, instruction, detail, departure, alert } = guidance;
+  const { label, symbol, figure, spokenFigure, instruction, stopLabel, detail, departure, alert } = guidance;
   const isFigureDepartureTime = figure === departure?.timeText;
   const isStruck = isFigureDepartureTime && departure.status === 'cancelled';
   return (
@@ -40,7 +40,7 @@ export function GuidanceCard({ guidance }: { guidance: Guidance }) {
       <View
         accessible
         role={alert === 'offRoute' ? 'alert' : 'group'}
-        aria-label={joinSpokenParts(instruction, spokenFigure, detail, departure?.spokenLabel, label)}
+        aria-label={joinSpokenParts(instruction, stopLabel, spokenFigure, detail, departure?.spokenLabel, label)}
         className="-my-1 gap-1.5"
       >
         <Text variant="label" color={alert ? 'warning' : 'accent'}>
@@ -57,6 +57,7 @@ export function GuidanceCard({ guidance }: { guidance: Guidance }) {
               {figure}
             </Text>
             <Text variant="title">{instruction}</Text>
+            {stopLabel ? <Text color="foreground-secondary">{stopLabel}</Text> : null}
           </View>
         </View>
         {detail || departure ? (

@@ -37,7 +37,7 @@ function Row({ row: { text, maneuver }, distanceM }: { row: StepRow; distanceM: 
     <View
       accessible
       role="group"
-      aria-label={joinSpokenParts(text, hasDistance && `in ${formatSpokenDistance(distanceM)}`)}
+      aria-label={joinSpokenParts(text, hasDistance ? `in ${formatSpokenDistance(distanceM)}` : 'now')}
       className="flex-row items-center gap-3 py-2.5"
     >
       <View className="w-5 items-center">
@@ -50,7 +50,7 @@ function Row({ row: { text, maneuver }, distanceM }: { row: StepRow; distanceM: 
       <Text variant={maneuver ? 'body' : 'supporting'} className="flex-1">
         {text}
       </Text>
-      {hasDistance && <Text variant="supporting">{formatDistance(distanceM)}</Text>}
+      <Text variant="supporting">{hasDistance ? formatDistance(distanceM) : 'Now'}</Text>
     </View>
   );
 }
@@ -63,7 +63,7 @@ export function StepsSheet({ state, onClose }: { state: JourneyState; onClose():
       {route.legs.slice(forecast.currentLeg.index).map((trackedLeg) => (
         <Section
           key={trackedLeg.index}
-          title={joinParts(formatLegTitle(trackedLeg.leg), trackedLeg === forecast.currentLeg && 'Now')}
+          title={joinParts(formatLegTitle(trackedLeg.leg), trackedLeg === forecast.currentLeg && 'This leg')}
         >
           <DividedList>
             {listRows(trackedLeg, progress.offsetM).map((row, index) => (

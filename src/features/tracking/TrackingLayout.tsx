@@ -41,16 +41,18 @@ export function TrackingLayout({ renderMap, card, notices, children }: TrackingL
         ) : null}
         <View className="min-h-8 grow" style={overlayStyles.passThrough} />
         <View
-          className="max-h-[60%] gap-4 rounded-t-sheet bg-surface px-5 pt-5"
-          style={{ paddingBottom: insets.bottom + 16, boxShadow: SHADOWS.sheet }}
+          className="max-h-[60%] rounded-t-sheet bg-surface"
+          style={{ boxShadow: SHADOWS.sheet }}
           onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         >
-          {notices ? (
-            <ScrollView tabIndex={0} alwaysBounceVertical={false}>
-              <View className="gap-2">{notices}</View>
-            </ScrollView>
-          ) : null}
-          {children}
+          <View className="shrink gap-4 px-5 pt-5" style={{ paddingBottom: insets.bottom + 12 }}>
+            {notices ? (
+              <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+                <View className="gap-2">{notices}</View>
+              </ScrollView>
+            ) : null}
+            {children}
+          </View>
         </View>
       </View>
     </View>

@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { storedActiveJourney } from '@/features/tracking/active-journey';
+import type { LocationAdapter } from '@/shared/platform/platform';
 import { HOUR_MS, MINUTE_MS } from '@/shared/time/london-time';
 import { createFakePlatform, type FakePlatform } from '@test/fakes/fake-platform';
 import { getMapProps, panMap } from '@test/fakes/FakeMapView';
@@ -248,7 +249,7 @@ describe('location access', () => {
 
   test('when refused once, is not asked for again until the traveller chooses', async () => {
     const platform = createFakePlatform({ locationPermission: 'undetermined' });
-    platform.location.requestPermission.mockResolvedValue('undetermined');
+    jest.mocked<LocationAdapter>(platform.location).requestPermission.mockResolvedValue('undetermined');
 
     await renderScreen('Tracking', createJourney(), { platform });
     await advanceTime(10);

@@ -1,4 +1,4 @@
-import { formatLegOrigin, formatRideName, isRide, type Leg, type Step } from '@/features/planner';
+import { formatRideName, isRide, type Leg, type Step } from '@/features/planner';
 import { getElement } from '@/shared/collections/get-element';
 import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
 import { formatCount } from '@/shared/text/format-count';
@@ -29,6 +29,8 @@ export interface Guidance {
   figure: string;
   spokenFigure?: string;
   instruction: string;
+  /** Tells apart stops of one name: "Stand C". */
+  stopLabel?: string;
   detail?: string;
   /** The ride that the traveller is walking to or waiting for. */
   departure?: RideDeparture;
@@ -97,15 +99,23 @@ function describeStreetLeg(state: JourneyState): Guidance {
 
 function describeWait(state: JourneyState): Guidance {
   const { currentLeg } = state.forecast;
+  const { leg } = currentLeg;
   const departure = describeRideDeparture(currentLeg, state);
-  const isCancelled = departure.status === 'cancelled';
+  if (departure.status === 'cancelled') {
+    return {
+      label: formatLabel(state, 'Change of plan'),
+      symbol: { icon: 'close-circle-outline' },
+      figure: departure.timeText,
+      instruction: `${formatRideName(leg)} isn't coming`,
+      departure,
+    };
+  }
   return {
-    label: formatLabel(state, `Waiting for ${formatShortRideName(currentLeg.leg)}`),
-    symbol: { icon: isCancelled ? 'close-circle-outline' : 'time-outline' },
+    label: formatLabel(state, `Waiting for ${formatShortRideName(leg)}`),
+    symbol: { icon: 'time-outline' },
     figure: departure.timeText,
-    instruction: isCancelled
-      ? `${formatRideName(currentLeg.leg)} isn't coming`
-      : `Wait at ${formatLegOrigin(currentLeg.leg)}`,
+    instruction: `Wait at ${leg.fromName}`,
+    stopLabel: leg.fromStopLabel,
     departure,
   };
 }
