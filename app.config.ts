@@ -2,6 +2,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { withAndroidSettings } from './config/android-plugins';
 import { PALETTE } from './src/shared/theme/palette';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'uk.hereabouts.app';
@@ -22,11 +23,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-icon.png',
       backgroundColor: PALETTE.light.accent,
     },
-    // Added by the project template and by libraries. The system photo picker needs no storage permission.
+    // Added by the project template and by libraries, for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
@@ -41,7 +44,8 @@ const config: ExpoConfig = {
           'Hereabouts uses your location to show nearby stops, plan from where you are and guide you on a journey.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested. expo-location links Core Motion, and the App Store refuses such a build without this text.
+        motionUsagePermission: 'Hereabouts does not ask for, read or store your motion and fitness activity.',
       },
     ],
     [
@@ -64,4 +68,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withAndroidSettings(config);

@@ -9,6 +9,12 @@ export async function encodeJpeg(photo: Photo, maxEdgePixels: number, quality: n
     context.resize(photo.width >= photo.height ? { width: maxEdgePixels } : { height: maxEdgePixels });
   }
   const image = await context.renderAsync();
-  const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-  return { uri, width, height };
+  try {
+    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    return { uri, width, height };
+  } finally {
+    // Otherwise the bitmaps stay in native memory until the next garbage collection.
+    image.release();
+    context.release();
+  }
 }

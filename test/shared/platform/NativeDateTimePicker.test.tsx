@@ -48,3 +48,21 @@ test('on iOS, commits the picked date only on Done', async () => {
 
   expect(onChange).toHaveBeenCalledWith('2027-02-03');
 });
+
+test.each([
+  ['date', '2027-03-28', (date: Date) => [date.getMonth() + 1, date.getDate()], [3, 28]],
+  ['time', '01:30', (date: Date) => [date.getHours(), date.getMinutes()], [1, 30]],
+] as const)("opens at the %s %s on the phone's own clock", async (mode, initialValue, readFields, expectedFields) => {
+  await openPicker('android', mode, initialValue);
+
+  expect(readFields((DateTimePickerAndroid.open as jest.Mock).mock.lastCall[0].value)).toEqual(expectedFields);
+});
+
+test('on iOS, Cancel keeps the value', async () => {
+  const onChange = await openPicker('ios', 'date', '2027-01-13');
+
+  await pressButton('Cancel');
+
+  expect(onChange).not.toHaveBeenCalled();
+  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+});

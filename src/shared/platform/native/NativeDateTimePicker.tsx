@@ -1,8 +1,9 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SCREEN_MARGIN } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeScope';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -10,10 +11,14 @@ import type { DateTimePickerProps } from '../platform';
 
 type Mode = DateTimePickerProps['mode'];
 
+// On an iPhone the default is portrait only, which would rotate the app under the traveller's hands.
+const MODAL_ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'landscape'];
+
 // The pickers exchange Date objects in the phone's zone; only their wall-clock fields are used. Dates are at noon and
-// times are on a day with no clock change, so that no value falls in a skipped hour.
+// times are on a day with no clock change, so that no value falls in a skipped hour. That day is in the current year,
+// since Hermes and the system can disagree about a zone's past offsets.
 function parsePickerValue(mode: Mode, value: string): Date {
-  return new Date(mode === 'date' ? `${value}T12:00:00` : `2001-01-01T${value}:00`);
+  return new Date(mode === 'date' ? `${value}T12:00:00` : `${new Date().getFullYear()}-01-15T${value}:00`);
 }
 
 function formatPickerValue(mode: Mode, date: Date): string {
@@ -68,13 +73,21 @@ export function NativeDateTimePicker(props: DateTimePickerProps) {
         {children}
       </Pressable>
       {draft && (
-        <Modal transparent animationType="fade" onRequestClose={closePanel}>
+        <Modal transparent animationType="fade" supportedOrientations={MODAL_ORIENTATIONS} onRequestClose={closePanel}>
           <Pressable role="button" aria-label="Cancel" onPress={closePanel} className="flex-1 bg-scrim/40" />
-          <View className="gap-3 bg-surface p-5" style={{ paddingBottom: insets.bottom + 12 }}>
+          <View
+            className="max-h-[90%] gap-3 bg-surface pt-5"
+            style={{
+              paddingBottom: insets.bottom + 12,
+              paddingLeft: insets.left + SCREEN_MARGIN,
+              paddingRight: insets.right + SCREEN_MARGIN,
+            }}
+            onAccessibilityEscape={closePanel}
+          >
             <Text variant="title" role="heading">
               {label}
             </Text>
-            <View className="items-center">
+            <ScrollView alwaysBounceVertical={false} contentContainerClassName="items-center">
               <SystemPicker
                 mode={mode}
                 value={draft}
@@ -85,7 +98,7 @@ export function NativeDateTimePicker(props: DateTimePickerProps) {
                 onValueChange={(_, picked) => setDraft(picked)}
                 {...limits}
               />
-            </View>
+            </ScrollView>
             <Button label="Done" onPress={() => commitValue(draft)} />
           </View>
         </Modal>

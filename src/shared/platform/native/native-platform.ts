@@ -1,16 +1,16 @@
-import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
-import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
 import { AccessibilityInfo, Alert, RefreshControl } from 'react-native';
 
 import { loadNativeRegionBundle } from '../../map/native/load-native-region-bundle';
 import { NativeMapAdapter } from '../../map/native/NativeMapAdapter';
 import type { Confirmation, Platform } from '../platform';
+import { disableReachabilityCheck, subscribeToConnection } from './native-connection';
 import { nativeFiles } from './native-files';
 import { nativeLocation } from './native-location';
 import { nativePhotos } from './native-photos';
+import { nativeSecureStore } from './native-secure-store';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
 function requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }: Confirmation) {
@@ -28,8 +28,7 @@ function requestConfirmation({ title, message, confirmLabel, cancelLabel, isDest
 }
 
 export function createNativePlatform(): Platform {
-  // The reachability check would contact a third party. `isConnected` needs no request.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+  disableReachabilityCheck();
 
   return {
     MapAdapter: NativeMapAdapter,
@@ -37,13 +36,8 @@ export function createNativePlatform(): Platform {
     location: nativeLocation,
     photos: nativePhotos,
     files: nativeFiles,
-    secureStore: {
-      getItem: (key) => SecureStore.getItemAsync(key),
-      setItem: (key, value) => SecureStore.setItemAsync(key, value),
-      deleteItem: (key) => SecureStore.deleteItemAsync(key),
-    },
-    // `isConnected` is null while the state is unknown, which must not block requests.
-    subscribeToConnection: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    secureStore: nativeSecureStore,
+    subscribeToConnection,
     keepScreenAwake() {
       void activateKeepAwakeAsync();
       return () => void deactivateKeepAwake();
