@@ -3,10 +3,10 @@ import '../global.css';
 import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ComponentProps } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppNavigator } from './navigation/AppNavigator';
 import type { RootStackParams } from './navigation/routes';
@@ -34,12 +34,26 @@ export function App(props: AppProps) {
       <SafeAreaProvider>
         <ThemeScope scheme={scheme} style={styles.fill}>
           <StatusBar style="auto" />
-          <ErrorBoundary>
-            <LoadedApp {...props} />
-          </ErrorBoundary>
+          <SideInsets>
+            <ErrorBoundary>
+              <LoadedApp {...props} />
+            </ErrorBoundary>
+          </SideInsets>
         </ThemeScope>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** In landscape, keeps every screen and sheet clear of a notch or a side navigation bar. */
+function SideInsets({ children }: { children: ReactNode }) {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background">
+      <View className="flex-1" style={{ marginLeft: left, marginRight: right }}>
+        {children}
+      </View>
+    </View>
   );
 }
 
@@ -53,10 +67,7 @@ function LoadedApp({ platform, navigationProps }: AppProps) {
   useEffect(() => {
     platform.loadRegionBundle().then(
       (region) => setRegionLoad({ region }),
-      (error: unknown) => {
-        SplashScreen.hide();
-        setRegionLoad({ error });
-      },
+      (error: unknown) => setRegionLoad({ error }),
     );
   }, [platform]);
 

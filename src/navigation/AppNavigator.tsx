@@ -13,6 +13,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 // Screens draw their own headers.
 const SCREEN_OPTIONS = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back by default, which competes with panning a map or a timetable.
+const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
 const SCREEN_OPTION_OVERRIDES: Partial<Record<keyof ScreenParams, NativeStackNavigationOptions>> = {
   // To the traveller, List and Map are two views of one screen.
   ResultsMap: { animation: 'fade' },
@@ -29,7 +31,7 @@ function renderScreens(screens: Partial<ScreenTable<keyof ScreenParams>>) {
 
 function TabStack({ rootName }: { rootName: keyof TabRootParams }) {
   return (
-    <Stack.Navigator initialRouteName={rootName} screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator initialRouteName={rootName} screenOptions={STACK_OPTIONS}>
       {renderScreens({ [rootName]: TAB_ROOT_SCREENS[rootName], ...DETAIL_SCREENS })}
     </Stack.Navigator>
   );
@@ -58,7 +60,7 @@ function Tabs() {
 
 export function AppNavigator() {
   return (
-    <Stack.Navigator initialRouteName="Tabs" screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator initialRouteName="Tabs" screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {renderScreens({ ...FULL_SCREENS, ...DETAIL_SCREENS })}
     </Stack.Navigator>

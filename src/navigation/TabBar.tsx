@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon, Text, type IconName } from '@/shared/ui';
 
@@ -18,7 +18,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     <View
       role="tablist"
       className="flex-row border-t border-outline-variant bg-surface"
-      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
@@ -35,7 +35,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            // iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={label}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +10,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch() {
+    // An error during start-up would otherwise stay hidden behind the splash screen.
+    SplashScreen.hide();
   }
 
   override render() {

@@ -33,5 +33,5 @@ test('Back from a linked route leads to Timetables', async () => {
 test('an unknown link opens the Map tab', async () => {
   await openLink('nowhere');
 
-  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Map' })).toBeSelected();
 });

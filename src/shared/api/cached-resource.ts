@@ -45,7 +45,8 @@ export async function revalidateResource<Data>(
   resource: CachedResource<Data>,
   signal?: AbortSignal,
 ): Promise<CacheEntry<Data>> {
-  const storedEntry = await resource.storage.read();
+  // Android can write a value above about 2 MB but not read it.
+  const storedEntry = await resource.storage.read().catch(() => undefined);
   const response = await apiClient.get<Data>(resource.path, {
     signal,
     headers: { 'If-None-Match': storedEntry?.etag },

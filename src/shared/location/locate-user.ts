@@ -39,9 +39,9 @@ export async function locateUser(
   if (!(await location.hasServicesEnabled())) return { status: 'servicesOff' };
 
   const permission = await location.getPermission();
-  if (permission === 'denied') return { status: 'denied' };
-  if (permission === 'undetermined') {
-    if (!shouldPrompt) return { status: 'notAsked' };
+  if (permission !== 'granted') {
+    if (!shouldPrompt) return { status: permission === 'denied' ? 'denied' : 'notAsked' };
+    // Android reports a prompt that was dismissed without an answer as denied, yet shows it again.
     if ((await location.requestPermission()) !== 'granted') return { status: 'denied' };
   }
 

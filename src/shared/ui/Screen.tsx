@@ -34,8 +34,6 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, scrollR
       style={{
         paddingTop: insets.top,
         paddingBottom: bottomInset,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
       }}
     >
       {/* Android draws edge to edge and does not resize the window for the keyboard, so both systems need padding. */}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../theme/ThemeScope';
 import { Icon } from './Icon';
@@ -24,7 +24,8 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors['foreground-secondary']}
-        selectionColor={colors.accent}
+        // Android would paint this colour opaque behind selected text, and takes its own from the app theme.
+        selectionColor={Platform.select({ ios: colors.accent })}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         autoCorrect={false}

@@ -1,6 +1,6 @@
 import { useState, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../theme/ThemeScope';
 import { joinClassNames } from './class-names';
@@ -20,10 +20,13 @@ export function TextField({ label, note, hint, error, onFocus, onBlur, className
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors['foreground-secondary']}
-          selectionColor={colors.accent}
+          // Android would paint this colour opaque behind selected text, and takes its own from the app theme.
+          selectionColor={Platform.select({ ios: colors.accent })}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          // iOS keeps the caret above the keyboard only if a multiline input grows instead of scrolling.
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

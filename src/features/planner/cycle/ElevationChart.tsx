@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import { SCREEN_MARGIN } from '@/shared/theme/metrics';
@@ -13,7 +14,8 @@ const CHART_HEIGHT = 68;
 /** Spans the screen between its margins. */
 export function ElevationChart({ option: { elevationProfile = [] } }: { option: JourneyOption }) {
   const { colors } = useTheme();
-  const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const { left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right - 2 * SCREEN_MARGIN;
   if (elevationProfile.length < 2) return null;
 
   const { line, area, minElevationM, maxElevationM } = buildElevationPath(elevationProfile, width, CHART_HEIGHT);
