@@ -21,6 +21,8 @@ test('car club', async ({ app, page }) => {
 });
 
 test('car club loading', async ({ app, page }) => {
+  // The request would time out before every variant is captured.
+  await page.addInitScript(() => Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined }));
   await page.route('**/carclub', () => undefined);
   await openCarClub(app);
   await captureScreen(page, 'car-club-loading');

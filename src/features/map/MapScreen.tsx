@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,7 +33,6 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const region = useRegion();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const content = useMapContent(route.params?.stopId);
   const { selectedStop, selectedVehicle, selectedPin } = content;
   const { position: firstPosition } = useUserLocation();
@@ -44,6 +42,9 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const centerRef = useRef(region.center);
   const [listCenter, setListCenter] = useState<Coordinate>();
   const [sheetHeight, setSheetHeight] = useState(0.7 * window.height);
+  const [screenHeight, setScreenHeight] = useState(window.height);
+  // A sheet also covers the tab bar, which is below this screen.
+  const coveredHeight = sheetHeight - (window.height - screenHeight);
   // The map opens on the traveller, but never moves to a late fix once it is in use.
   const [hasInteracted, setHasInteracted] = useState(false);
   if (selectedPin && !hasInteracted) setHasInteracted(true);
@@ -64,7 +65,10 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
 
   const sheetProps = { onClose: content.clearSelection, onHeightChange: setSheetHeight };
   return (
-    <View className="flex-1">
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setScreenHeight(layout.height)}
+    >
       <MapView
         ref={mapRef}
         accessibilityLabel={`Map of ${region.name}`}
@@ -72,9 +76,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
         selectedPinId={selectedPin?.id}
         userPosition={position}
         camera={camera}
-        padding={
-          selectedPin ? { top: insets.top, bottom: sheetHeight - tabBarHeight } : { top: insets.top + HEADER_HEIGHT }
-        }
+        padding={selectedPin ? { top: insets.top, bottom: coveredHeight } : { top: insets.top + HEADER_HEIGHT }}
         controls={
           !selectedPin && (
             <>

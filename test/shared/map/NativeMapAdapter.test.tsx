@@ -72,6 +72,15 @@ test('the style reads tiles and glyphs from local files', () => {
   });
 });
 
+test('no overlay layer has a scalar icon padding, which the Android bridge reads as an array', () => {
+  renderAdapter();
+
+  const layers = screen.UNSAFE_root.findAll((node) => String(node.type) === 'MLRNLayer');
+
+  expect(layers.length).toBeGreaterThan(0);
+  expect(layers.map((layer) => layer.props.reactStyle.iconPadding?.stylevalue.type)).not.toContain('number');
+});
+
 test('a pin label loses the characters whose glyph range is not bundled', () => {
   renderAdapter({ pins: [{ ...WEST_PIN, label: 'Tŷ Glas🚌' }] });
 

@@ -40,7 +40,6 @@ export function createPinLayers(colorScheme: ColorScheme): LayerSpecification[] 
     minzoom,
     layout: {
       'icon-image': ['concat', ['get', 'kind'], ['case', IS_DIMMED, '-dimmed-', '-'], colorScheme],
-      'icon-padding': 0,
       ...layout,
     },
   });
