@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import bindings, { type transit_realtime as Realtime } from 'gtfs-realtime-bindings';
-import { getServiceDay, getTimetableDayNumber, type ServiceDay } from '../src/modules/departures/service-days.js';
+import { getOrInsert } from '../src/collections/maps.js';
+import { getServiceDay, getTimetableDayNumber, type ServiceDay } from '../src/routing/transit/service-days.js';
 import { getDepartureTime, type Timetable, type Trip } from '../src/routing/transit/timetable.js';
 
 const { FeedMessage, TripDescriptor } = bindings.transit_realtime;
@@ -19,8 +20,7 @@ export function buildSimulatedMessages(timetable: Timetable, now: number): Map<s
 
   for (const trip of timetable.trips) {
     const feed = trip.id.slice(0, trip.id.indexOf(':'));
-    const entities = entitiesByFeed.get(feed) ?? [];
-    entitiesByFeed.set(feed, entities);
+    const entities = getOrInsert(entitiesByFeed, feed, () => []);
     for (const serviceDay of serviceDays) {
       const tripUpdate = isRunning(timetable, trip, serviceDay, now) && simulateTrip(timetable, trip, serviceDay, now);
       if (tripUpdate) entities.push({ id: `${serviceDay.date} ${trip.id}`, tripUpdate });

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.js';
+import { publishNotification } from '../../database/notifications.js';
 import { generateToken, hashToken } from '../../database/secrets.js';
 
 /** Returns the new key, which is stored only as a hash, or undefined when `name` is in use. */
@@ -13,10 +14,17 @@ export async function createApiKey(database: Database, name: string): Promise<st
   return row && key;
 }
 
-/** Returns whether a key had that `name`. */
-export async function revokeApiKey(database: Database, name: string): Promise<boolean> {
-  const { numDeletedRows } = await database.deleteFrom('apiKeys').where('name', '=', name).executeTakeFirstOrThrow();
-  return numDeletedRows > 0;
+/** Also withdraws the key's live times and cancellations. Returns whether a key had that `name`. */
+export function revokeApiKey(database: Database, name: string): Promise<boolean> {
+  return database.transaction().execute(async (transaction) => {
+    // Its live sources are deleted by cascade.
+    const { numDeletedRows } = await transaction
+      .deleteFrom('apiKeys')
+      .where('name', '=', name)
+      .executeTakeFirstOrThrow();
+    await publishNotification(transaction, 'live');
+    return numDeletedRows > 0;
+  });
 }
 
 export async function findApiKeyName(database: Database, key: string): Promise<string | undefined> {

@@ -1,12 +1,12 @@
-import { SECONDS_PER_DAY } from '../../routing/transit/calendar.js';
+import { getOrInsert, memoizeByObject } from '../../collections/maps.js';
+import { formatInstant, SECONDS_PER_DAY } from '../../routing/transit/calendar.js';
 import type { LiveTrip, LiveUpdates } from '../../routing/transit/live-updates.js';
-import { getDepartureTime, getHeadsign, type Timetable } from '../../routing/transit/timetable.js';
+import { getServiceDay, getTimetableDayNumber, type ServiceDay } from '../../routing/transit/service-days.js';
+import { getDepartureTime, getHeadsign, getStopIndexesById, type Timetable } from '../../routing/transit/timetable.js';
 import { MAX_DEVIATION_SECONDS } from '../live/live-trip.js';
 import { DEPARTURE_RULES } from '../live/rules.js';
-import { memoizeByObject } from './memoize.js';
 import type { Departure } from './schemas.js';
-import { getServiceDay, getTimetableDayNumber, type ServiceDay } from './service-days.js';
-import { describeTrip, formatInstant } from './trip-detail.js';
+import { describeTrip } from './trip-detail.js';
 
 export interface BoardQuery {
   stopId: string;
@@ -36,7 +36,7 @@ interface DatedCall {
 /** Returns a stop's next departures in order of expected time, continuing onto later days. */
 export function listStopDepartures(timetable: Timetable, liveUpdates: LiveUpdates, query: BoardQuery): Departure[] {
   const { startTime, limit } = query;
-  const calls = query.boardingStopIds.flatMap((stopId) => getBoardIndex(timetable).getCalls(stopId));
+  const calls = query.boardingStopIds.flatMap((stopId) => getCalls(timetable, stopId));
   if (calls.length === 0) return [];
 
   const today = getTimetableDayNumber(timetable, startTime);
@@ -68,20 +68,14 @@ function compareTripIds({ trips }: Timetable, a: Call, b: Call): number {
   return trips[a.tripIndex].id < trips[b.tripIndex].id ? -1 : 1;
 }
 
-const getBoardIndex = memoizeByObject((timetable: Timetable) => {
-  const stopIndexesById = new Map(timetable.stops.map((stop, stopIndex) => [stop.id, stopIndex]));
-  const callsByStopId = new Map<string, Call[]>();
-  return {
-    /** Builds a stop's calls on first use, so that a new import causes no long pause. */
-    getCalls(stopId: string): Call[] {
-      const stopIndex = stopIndexesById.get(stopId);
-      if (stopIndex === undefined) return [];
-      const calls = callsByStopId.get(stopId) ?? listCalls(timetable, stopIndex);
-      callsByStopId.set(stopId, calls);
-      return calls;
-    },
-  };
-});
+const getCallsByStopIndex = memoizeByObject<Timetable, Map<number, Call[]>>(() => new Map());
+
+/** Lists a stop's calls on first use, so that a new import causes no long pause. */
+function getCalls(timetable: Timetable, stopId: string): Call[] {
+  const stopIndex = getStopIndexesById(timetable).get(stopId);
+  if (stopIndex === undefined) return [];
+  return getOrInsert(getCallsByStopIndex(timetable), stopIndex, () => listCalls(timetable, stopIndex));
+}
 
 function listCalls(timetable: Timetable, stopIndex: number): Call[] {
   const calls: Call[] = [];

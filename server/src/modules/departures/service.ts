@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { createNotFoundError, createRuleError } from '../../http/problem.js';
 import type { ServiceDate } from '../../routing/transit/calendar.js';
+import { getStopIndexesById } from '../../routing/transit/timetable.js';
 import { DEPARTURE_RULES } from '../live/rules.js';
 import { listStopDepartures } from './board.js';
 import type { Departure, DepartureQuery, TripDetail } from './schemas.js';
@@ -17,7 +18,7 @@ export function listDepartures({ regionStore, liveStore, clock }: AppContext, qu
 
   return [...new Set(query.stopId)].flatMap((stopId) => {
     const listedStop = stopsById.get(stopId);
-    if (!listedStop && !timetable.stops.some((stop) => stop.id === stopId)) {
+    if (!listedStop && !getStopIndexesById(timetable).has(stopId)) {
       throw createRuleError('stopId', 'unknown_stop', `stopId "${stopId}" is not in the timetable`);
     }
     const boardingStopIds = listedStop?.boardingStopIds ?? [stopId];

@@ -1,12 +1,13 @@
-import { getServiceDateOrigin, isServiceActive, type ServiceDate } from '../../routing/transit/calendar.js';
+import { memoizeByObject } from '../../collections/maps.js';
+import {
+  formatInstant,
+  getServiceDateOrigin,
+  isServiceActive,
+  type ServiceDate,
+} from '../../routing/transit/calendar.js';
 import { getLiveTrip, type LiveUpdates } from '../../routing/transit/live-updates.js';
 import { getArrivalTime, getDepartureTime, type Timetable, type Trip } from '../../routing/transit/timetable.js';
-import { memoizeByObject } from './memoize.js';
 import type { TripDetail, TripIdentity } from './schemas.js';
-
-export function formatInstant(epochSeconds: number): string {
-  return new Date(epochSeconds * 1000).toISOString();
-}
 
 export function describeTrip(timetable: Timetable, trip: Trip, serviceDate: ServiceDate): TripIdentity {
   const route = timetable.routes[timetable.patterns[trip.patternIndex].routeIndex];

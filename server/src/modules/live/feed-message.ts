@@ -1,5 +1,6 @@
 import bindings, { type transit_realtime as Realtime } from 'gtfs-realtime-bindings';
 import { PbfReader } from 'pbf';
+import { getErrorMessage } from '../../errors.js';
 import { ProblemError } from '../../http/problem.js';
 
 const { FeedEntity, FeedHeader, TripDescriptor, TripUpdate: RealtimeTripUpdate } = bindings.transit_realtime;
@@ -94,7 +95,7 @@ function decodeOrRefuse<Value>(decode: () => Value): Value {
   try {
     return decode();
   } catch (cause) {
-    const reason = cause instanceof Error ? cause.message : String(cause);
+    const reason = getErrorMessage(cause);
     throw new ProblemError(422, 'malformed_feed', `The body is not a GTFS-Realtime FeedMessage: ${reason}`, { cause });
   }
 }

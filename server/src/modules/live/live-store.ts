@@ -5,6 +5,7 @@ import type { Logger } from '../../logger.js';
 import type { RegionStore } from '../../region/region-store.js';
 import { NO_LIVE_UPDATES, type LiveUpdates } from '../../routing/transit/live-updates.js';
 import type { Timetable } from '../../routing/transit/timetable.js';
+import { createSerialTask } from '../../serial-task.js';
 import { applyMessage, type AppliedMessage } from './apply-message.js';
 import { readFeedMessage } from './feed-message.js';
 import { mergeUpdates, type MergedUpdates } from './merge-updates.js';
@@ -37,7 +38,7 @@ interface LiveStoreOptions {
 }
 
 interface LoadedSource extends SourceKey, AppliedMessage {
-  revision: number;
+  revision: string;
   generatedAt: Date;
 }
 
@@ -45,35 +46,30 @@ export async function createLiveStore(options: LiveStoreOptions): Promise<LiveSt
   const { database, notifications, logger, clock, regionStore } = options;
   let loaded: { timetable?: Timetable; sources: LoadedSource[] } = { sources: [] };
   let merged: MergedUpdates | undefined;
-  let lastReload: Promise<unknown> = Promise.resolve();
   let isRematching = false;
 
   async function loadChangedSources(): Promise<void> {
     const revisions = await listSourceRevisions(database);
-    // A message is only accepted after an import, so there is a region whenever there is a source.
-    if (revisions.length === 0) return;
-    const { timetable } = regionStore.getRegion();
+    const timetable = regionStore.findRegion()?.timetable;
+    if (!timetable) return;
     const reusableSources = loaded.timetable === timetable ? loaded.sources : [];
 
     const sources: LoadedSource[] = [];
     for (const row of revisions) {
-      const unchangedSource = reusableSources.find(
-        ({ apiKeyName, feed, revision }) =>
-          apiKeyName === row.apiKeyName && feed === row.feed && revision === row.revision,
-      );
+      const unchangedSource = reusableSources.find(({ revision }) => revision === row.revision);
       sources.push(unchangedSource ?? (await loadSource(database, timetable, row)));
     }
-    if (sources.every((source) => reusableSources.includes(source))) return;
+    const isUnchanged =
+      loaded.timetable === timetable &&
+      sources.length === reusableSources.length &&
+      sources.every((source) => reusableSources.includes(source));
+    if (isUnchanged) return;
     loaded = { timetable, sources };
     merged = undefined;
   }
 
-  /** Reloads run one at a time, so that a slow one cannot overwrite a later one. */
-  function reload(): Promise<void> {
-    const currentReload = lastReload.then(loadChangedSources);
-    lastReload = currentReload.catch(() => undefined);
-    return currentReload;
-  }
+  // One reload at a time, so that a slow one cannot overwrite a later one.
+  const reload = createSerialTask(loadChangedSources);
 
   function startRematch(): void {
     if (isRematching) return;
@@ -84,9 +80,8 @@ export async function createLiveStore(options: LiveStoreOptions): Promise<LiveSt
   }
 
   function getLiveUpdates(): LiveUpdates {
-    if (!loaded.timetable) return NO_LIVE_UPDATES;
     if (loaded.timetable !== regionStore.getRegion().timetable) {
-      // The loaded trip indexes refer to the previous import.
+      // The loaded trip indexes refer to the previous import, if there was one.
       startRematch();
       return NO_LIVE_UPDATES;
     }
@@ -97,7 +92,7 @@ export async function createLiveStore(options: LiveStoreOptions): Promise<LiveSt
         now,
       );
     }
-    return merged.liveUpdates;
+    return merged.liveUpdates.size > 0 ? merged.liveUpdates : NO_LIVE_UPDATES;
   }
 
   notifications.subscribe('live', reload);

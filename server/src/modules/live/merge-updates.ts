@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../collections/maps.js';
 import type { ServiceDate } from '../../routing/transit/calendar.js';
 import type { LiveTrip, LiveUpdates } from '../../routing/transit/live-updates.js';
 import type { MatchedTrip } from './apply-message.js';
@@ -23,8 +24,7 @@ export function mergeUpdates(trips: MatchedTrip[], now: number): MergedUpdates {
     .sort((a, b) => Number(b.isDuplicate) - Number(a.isDuplicate) || a.observedAt - b.observedAt);
   const liveUpdates = new Map<ServiceDate, Map<number, LiveTrip>>();
   for (const { serviceDate, tripIndex, liveTrip } of freshTrips) {
-    const tripsOfDate = liveUpdates.get(serviceDate) ?? new Map<number, LiveTrip>();
-    liveUpdates.set(serviceDate, tripsOfDate.set(tripIndex, liveTrip));
+    getOrInsert(liveUpdates, serviceDate, () => new Map<number, LiveTrip>()).set(tripIndex, liveTrip);
   }
   return { liveUpdates, validUntil: freshTrips.reduce((time, trip) => Math.min(time, getExpiryTime(trip)), Infinity) };
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../../database/connection.js';
 import { publishNotification } from '../../database/notifications.js';
 
@@ -14,14 +14,15 @@ export function saveMessage(
   message: Buffer,
   generatedAt: Date,
 ): Promise<boolean> {
+  const values = { message, generatedAt, revision: randomUUID() };
   return database.transaction().execute(async (transaction) => {
     const row = await transaction
       .insertInto('liveSources')
-      .values({ ...source, message, generatedAt })
+      .values({ ...source, ...values })
       .onConflict((conflict) =>
         conflict
           .columns(['apiKeyName', 'feed'])
-          .doUpdateSet({ message, generatedAt, revision: sql`live_sources.revision + 1` })
+          .doUpdateSet(values)
           .where('liveSources.generatedAt', '<=', generatedAt),
       )
       .returning('revision')

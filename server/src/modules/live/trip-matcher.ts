@@ -1,8 +1,12 @@
-import { getOrInsert } from '../../collections/maps.js';
+import { getOrInsert, memoizeByObject } from '../../collections/maps.js';
 import type { ServiceDate } from '../../routing/transit/calendar.js';
+import {
+  getServiceDay,
+  getTimetableDayNumber,
+  parseDayNumber,
+  type ServiceDay,
+} from '../../routing/transit/service-days.js';
 import { getArrivalTime, getDepartureTime, type Timetable, type Trip } from '../../routing/transit/timetable.js';
-import { getServiceDay, getTimetableDayNumber, parseDayNumber, type ServiceDay } from '../departures/service-days.js';
-import { memoizeByObject } from '../departures/memoize.js';
 import type { TripUpdate } from './feed-message.js';
 import type { UnmatchedReason } from './schemas.js';
 

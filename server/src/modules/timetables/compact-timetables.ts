@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { getOrInsert } from '../../collections/maps.js';
 import { addDays, getServiceDateOrigin, isServiceActive, type ServiceDate } from '../../routing/transit/calendar.js';
 import {
   getArrivalTime,
@@ -23,10 +24,7 @@ class ValueTable<Value> {
   private readonly indexesByJson = new Map<string, number>();
 
   add(value: Value): number {
-    const json = JSON.stringify(value);
-    const index = this.indexesByJson.get(json) ?? this.values.push(value) - 1;
-    this.indexesByJson.set(json, index);
-    return index;
+    return getOrInsert(this.indexesByJson, JSON.stringify(value), () => this.values.push(value) - 1);
   }
 }
 

@@ -1,9 +1,9 @@
-import { LOCAL_TIME_ZONE } from '../../clock.js';
+import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import { createNotFoundError } from '../../http/problem.js';
 import { EncodedJson } from '../../http/response-bodies.js';
 import type { Region } from '../../region/region.js';
-import { addDays, getLocalDate, type ServiceDate } from '../../routing/transit/calendar.js';
+import { addDays, type ServiceDate } from '../../routing/transit/calendar.js';
 import { compactTimetables } from './compact-timetables.js';
 import { expandRouteTrips } from './route-trips.js';
 import type { RouteTrips, Timetables } from './schemas.js';
@@ -23,7 +23,7 @@ const buildsByRegion = new WeakMap<Region, { firstDate: ServiceDate; build: Prom
 /** Built once per import. The calendar starts on the first of a month, so the ETag otherwise changes only monthly. */
 export function getTimetables(context: AppContext): Promise<BuiltTimetables> {
   const region = context.regionStore.getRegion();
-  const firstDate = `${addDays(getToday(context), -PAST_DAY_COUNT).slice(0, 7)}-01`;
+  const firstDate = `${addDays(getToday(context.clock), -PAST_DAY_COUNT).slice(0, 7)}-01`;
   const cached = buildsByRegion.get(region);
   if (cached?.firstDate === firstDate) return cached.build;
 
@@ -36,12 +36,8 @@ export async function getRouteTrips(context: AppContext, routeId: string): Promi
   const { timetables } = await getTimetables(context);
   const route = timetables.routes.find(({ id }) => id === routeId);
   if (!route) throw createNotFoundError(`routeId "${routeId}" has no timetable`);
-  const fromDate = getToday(context);
+  const fromDate = getToday(context.clock);
   return expandRouteTrips(timetables.calendar, route, { fromDate, toDate: addDays(fromDate, ROUTE_TRIPS_DAY_COUNT) });
-}
-
-function getToday({ clock }: AppContext): ServiceDate {
-  return getLocalDate(clock.now().getTime(), LOCAL_TIME_ZONE);
 }
 
 async function buildTimetables(region: Region, firstDate: ServiceDate): Promise<BuiltTimetables> {

@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import { computeBounds, expandBounds } from '../../geo/index.js';
 import { readBoundary } from '../boundary.js';
 import { readOsmFile } from '../osm/read-osm-file.js';
 import { findOsmPath } from '../region-directory.js';
@@ -7,7 +8,6 @@ import { RegionFileError } from '../region-file-error.js';
 import { readRegionInfo } from '../region-info.js';
 import { applyCoverage } from './coverage-features.js';
 import { extractFeatures } from './extract-features.js';
-import { computeBounds, type Bounds } from './geometry.js';
 import { GLYPH_RANGE_STARTS, buildGlyphRanges, findUnbundledCharacter } from './glyph-ranges.js';
 import type { MapFeature } from './map-feature.js';
 import { encodeArchive } from './pmtiles-archive.js';
@@ -69,10 +69,6 @@ function checkLabels(features: MapFeature[], osmFileName: string) {
       `label "${properties.name}" contains U+${codePoint}, whose glyph range is not bundled; give the element a name:en tag in Latin script`,
     );
   }
-}
-
-function expandBounds([west, south, east, north]: Bounds, degrees: number): Bounds {
-  return [west - degrees, south - degrees, east + degrees, north + degrees];
 }
 
 type OutputFile = [relativePath: string, data: Uint8Array];

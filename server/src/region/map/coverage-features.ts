@@ -1,7 +1,7 @@
 import type { MultiPolygon, Position } from 'geojson';
 import KDBush from 'kdbush';
-import { containsCoordinate } from '../../geo/index.js';
-import { createRectangle, toCoordinate, type Bounds } from './geometry.js';
+import { containsCoordinate, type Bounds } from '../../geo/index.js';
+import { createRectangle, toCoordinate } from './geometry.js';
 import { createFeature, type MapFeature } from './map-feature.js';
 
 /** About 250 m. */

@@ -1,10 +1,12 @@
 import type { Position } from 'geojson';
 import polylabel from 'polylabel';
+import { getOrInsert } from '../../collections/maps.js';
+import type { Bounds } from '../../geo/index.js';
 import { getWayRuns, type OsmData, type OsmRelation, type OsmTags, type OsmWay } from '../osm/osm-data.js';
 import { classifyArea } from './classify-areas.js';
 import { classifyLabel } from './classify-labels.js';
 import { classifyLine } from './classify-lines.js';
-import { assemblePolygons, computeAreaM2, isClosed, joinLines, type Bounds } from './geometry.js';
+import { assemblePolygons, computeAreaM2, isClosed, joinLines } from './geometry.js';
 import { findUnbundledCharacter } from './glyph-ranges.js';
 import { createFeature, type Classification, type MapFeature } from './map-feature.js';
 import { buildSea } from './sea.js';
@@ -60,9 +62,8 @@ function extractLines(osm: OsmData): MapFeature[] {
   for (const way of osm.ways.values()) {
     for (const classification of classifyLine(way.tags, getLabel(way.tags))) {
       const key = JSON.stringify(classification);
-      const group = groups.get(key) ?? { classification, lines: [] };
+      const group = getOrInsert(groups, key, () => ({ classification, lines: [] }));
       group.lines.push(...getWayLines(osm, way));
-      groups.set(key, group);
     }
   }
   return [...groups.values()].flatMap(({ classification, lines }) =>

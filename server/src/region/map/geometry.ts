@@ -1,22 +1,9 @@
 import type { Position } from 'geojson';
-import { METRES_PER_DEGREE, containsCoordinate, type Coordinate } from '../../geo/index.js';
-
-export type Bounds = [west: number, south: number, east: number, north: number];
+import { getOrInsert } from '../../collections/maps.js';
+import { containsCoordinate, getLonScale, METRES_PER_DEGREE, type Bounds, type Coordinate } from '../../geo/index.js';
 
 export function toCoordinate([lon, lat]: Position): Coordinate {
   return { lat, lon };
-}
-
-export function computeBounds(positions: Position[]): Bounds {
-  return positions.reduce<Bounds>(
-    ([west, south, east, north], [lon, lat]) => [
-      Math.min(west, lon),
-      Math.min(south, lat),
-      Math.max(east, lon),
-      Math.max(north, lat),
-    ],
-    [Infinity, Infinity, -Infinity, -Infinity],
-  );
 }
 
 export function createRectangle([west, south, east, north]: Bounds): Position[] {
@@ -45,7 +32,7 @@ export function computeAreaM2(ring: Position[]): number {
     const [toLon, toLat] = ring[index];
     doubleArea += (fromLon - originLon) * (toLat - originLat) - (toLon - originLon) * (fromLat - originLat);
   }
-  return (Math.abs(doubleArea) / 2) * METRES_PER_DEGREE ** 2 * Math.cos((originLat * Math.PI) / 180);
+  return (Math.abs(doubleArea) / 2) * METRES_PER_DEGREE ** 2 * getLonScale(originLat);
 }
 
 /** Joins lines that share an end point. With `canReverse` false, each line keeps its direction. */
@@ -54,7 +41,7 @@ export function joinLines(lines: Position[][], { canReverse }: { canReverse: boo
   const linesByEndKey = new Map<string, Position[][]>();
   for (const line of lines) {
     for (const key of [getPositionKey(line[0]), getPositionKey(line[line.length - 1])]) {
-      linesByEndKey.set(key, [...(linesByEndKey.get(key) ?? []), line]);
+      getOrInsert(linesByEndKey, key, () => []).push(line);
     }
   }
 

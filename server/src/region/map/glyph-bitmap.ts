@@ -1,4 +1,5 @@
 import type { PathCommand } from 'opentype.js';
+import { computeNearestFraction } from '../../geo/index.js';
 
 /** MapLibre fixes the padding, the distance range and the value at the outline of a glyph bitmap. */
 const PADDING_PX = 3;
@@ -70,8 +71,7 @@ function computeSignedDistance(segments: Segment[], x: number, y: number): numbe
     const offsetY = y - segment[0][1];
     const deltaX = segment[1][0] - segment[0][0];
     const deltaY = segment[1][1] - segment[0][1];
-    const projection = (offsetX * deltaX + offsetY * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
-    const fraction = Math.min(1, Math.max(0, projection));
+    const fraction = computeNearestFraction(offsetX, offsetY, deltaX, deltaY);
     const squaredDistance = (offsetX - fraction * deltaX) ** 2 + (offsetY - fraction * deltaY) ** 2;
     minSquaredDistance = Math.min(minSquaredDistance, squaredDistance);
     const crossesRow = segment[0][1] > y !== segment[1][1] > y;

@@ -1,7 +1,7 @@
 // Encodes version 3 of https://github.com/protomaps/PMTiles/blob/main/spec/v3/spec.md
 import { gzipSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
-import type { Bounds } from './geometry.js';
+import type { Bounds } from '../../geo/index.js';
 
 export interface Tile {
   zoom: number;

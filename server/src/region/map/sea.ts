@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
-import { computeDistanceM } from '../../geo/index.js';
-import { containsPosition, createRectangle, isClosed, joinLines, toCoordinate, type Bounds } from './geometry.js';
+import { computeDistanceM, type Bounds } from '../../geo/index.js';
+import { containsPosition, createRectangle, isClosed, joinLines, toCoordinate } from './geometry.js';
 
 /**
  * Builds the rings of the sea polygon from `natural=coastline` ways, which have the land on their left. An extract

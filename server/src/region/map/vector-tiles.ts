@@ -1,6 +1,6 @@
 import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import type { Bounds } from './geometry.js';
+import type { Bounds } from '../../geo/index.js';
 import type { MapFeature } from './map-feature.js';
 import type { Tile } from './pmtiles-archive.js';
 

@@ -38,6 +38,10 @@ export function getServiceDateOrigin(serviceDate: ServiceDate, timeZone: string)
   return DateTime.fromISO(`${serviceDate}T12:00`, { zone: timeZone }).toSeconds() - SECONDS_PER_DAY / 2;
 }
 
+export function formatInstant(epochSeconds: number): string {
+  return new Date(epochSeconds * 1000).toISOString();
+}
+
 export function isServiceActive(service: Service, serviceDate: ServiceDate): boolean {
   if (service.addedDates.has(serviceDate)) return true;
   const { period } = service;

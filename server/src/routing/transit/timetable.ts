@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../../collections/maps.js';
 import type { Service } from './calendar.js';
 
 /** Value of an optional index that refers to nothing. */
@@ -133,3 +134,7 @@ export function listServedStops({ patterns, routes }: Timetable, mode?: Timetabl
     patterns.flatMap((pattern) => (!mode || routes[pattern.routeIndex].mode === mode ? pattern.stopIndexes : [])),
   );
 }
+
+export const getStopIndexesById = memoizeByObject(
+  ({ stops }: Timetable) => new Map(stops.map((stop, stopIndex) => [stop.id, stopIndex])),
+);

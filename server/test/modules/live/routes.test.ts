@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { createApiKey } from '../../../src/modules/api-keys/service.js';
+import { createApiKey, revokeApiKey } from '../../../src/modules/api-keys/service.js';
 import { importRegion } from '../../../src/region/import-region.js';
 import { FEED_FILES, writeRegionDirectory } from '../../support/region-directory.js';
 import { startTestServer, type TestServer } from '../../support/server.js';
@@ -88,6 +88,17 @@ test("one source's message does not erase another's", async () => {
   expect([await getExpectedTime('A'), await getExpectedTime('STN')]).toEqual(['08:02', '10:01']);
 });
 
+test("revoking a key withdraws its updates and no other source's", async () => {
+  const apiKey = await createApiKey(server.context.database, 'revoked');
+  await putBody(encodeUpdates([LATE_BUS]), { apiKey }).expect(200);
+  await putBody(encodeUpdates([LATE_TRAIN]));
+
+  await revokeApiKey(server.context.database, 'revoked');
+
+  const getExpectedTimes = async () => [await getExpectedTime('A'), await getExpectedTime('STN')];
+  await expect.poll(getExpectedTimes).toEqual(['scheduled', '10:01']);
+});
+
 test('a message that arrives after a newer one is refused', async () => {
   await putBody(encodeUpdates([LATE_BUS]));
   await putBody(encodeUpdates([], 1)).expect(409);
@@ -152,4 +163,15 @@ test('an update follows its trip into a newly imported timetable', async () => {
   await importRegion({ database: server.context.database, directory, clock: server.clock });
 
   await expect.poll(() => getExpectedTime('A')).toBe('08:03');
+});
+
+test('a server that starts on a region of another format applies stored updates after the next import', async () => {
+  const { database } = server.context;
+  await putBody(encodeUpdates([LATE_BUS]));
+  await database.updateTable('regionImports').set({ formatVersion: 0 }).execute();
+  const replica = await server.startReplica();
+
+  await importRegion({ database, directory: await writeRegionDirectory(), clock: server.clock });
+
+  await expect.poll(() => getExpectedTime('A', replica.api)).toBe('08:02');
 });

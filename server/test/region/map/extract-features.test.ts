@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import type { Bounds } from '../../../src/geo/index.js';
 import { applyCoverage } from '../../../src/region/map/coverage-features.js';
 import { extractFeatures } from '../../../src/region/map/extract-features.js';
-import { createRectangle, type Bounds } from '../../../src/region/map/geometry.js';
+import { createRectangle } from '../../../src/region/map/geometry.js';
 import { createOsmData, type OsmRelation, type OsmTags } from '../../../src/region/osm/osm-data.js';
 
 const FRAME: Bounds = [-3, 49, 3, 55];

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { containsCoordinate } from '../../../src/geo/index.js';
-import type { Bounds } from '../../../src/region/map/geometry.js';
+import { containsCoordinate, type Bounds } from '../../../src/geo/index.js';
 import { buildSea } from '../../../src/region/map/sea.js';
 
 const FRAME: Bounds = [-10, -10, 10, 10];

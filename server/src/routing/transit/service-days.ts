@@ -1,12 +1,6 @@
-import {
-  addDays,
-  getServiceDateOrigin,
-  isServiceActive,
-  SECONDS_PER_DAY,
-  type ServiceDate,
-} from '../../routing/transit/calendar.js';
-import type { Timetable } from '../../routing/transit/timetable.js';
-import { memoizeByObject } from './memoize.js';
+import { memoizeByObject } from '../../collections/maps.js';
+import { addDays, getServiceDateOrigin, isServiceActive, SECONDS_PER_DAY, type ServiceDate } from './calendar.js';
+import type { Timetable } from './timetable.js';
 
 /** Callers choose the dates, so the cache needs a bound. */
 const MAX_CACHED_DAY_COUNT = 1000;
