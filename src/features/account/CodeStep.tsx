@@ -53,7 +53,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
 
   return (
     <Screen
-      header={<ScreenHeader title="Check your e-mail" subtitle={`Your code lasts ${codeLifetimeMinutes} minutes`} />}
+      header={<ScreenHeader title="Enter your code" subtitle={`It lasts ${codeLifetimeMinutes} minutes`} />}
       footer={
         <>
           {failure && <Banner tone="error" message={getErrorMessage(failure, SIGN_IN_MESSAGES)} />}

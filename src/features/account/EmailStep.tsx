@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
 import { getErrorMessage } from '@/shared/api/api-error';
@@ -29,7 +29,11 @@ export function EmailStep({ initialEmail, onCodeSent }: { initialEmail: string; 
     defaultValues: { email: initialEmail },
   });
   const codeRequest = useMutation({ mutationFn: requestSignInCode, onSuccess: (_, email) => onCodeSent(email) });
-  const submitForm = handleSubmit(({ email }) => codeRequest.mutate(email));
+  const submitForm = handleSubmit(({ email }) => {
+    // The next step's KeyboardAvoidingView does not detect a keyboard that is already open when it mounts.
+    Keyboard.dismiss();
+    codeRequest.mutate(email);
+  });
 
   return (
     <Screen

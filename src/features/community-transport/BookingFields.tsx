@@ -58,7 +58,7 @@ export function BookingFields({ control, nowMs }: FieldsProps & { nowMs: number 
         onChange={date.field.onChange}
       />
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-        <View className="grow basis-40">
+        <View className="grow basis-[10rem]">
           <TimeField
             label="Outbound time"
             initialValue="08:00"
@@ -68,7 +68,7 @@ export function BookingFields({ control, nowMs }: FieldsProps & { nowMs: number 
             onChange={outboundTime.field.onChange}
           />
         </View>
-        <View className="grow basis-40">
+        <View className="grow basis-[10rem]">
           <TimeField
             label="Return time"
             note="Optional"

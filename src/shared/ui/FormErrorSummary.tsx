@@ -8,7 +8,7 @@ export function FormErrorSummary<Values extends FieldValues>({ formState }: { fo
   if (!formState.isSubmitted || errorCount === 0) return null;
   return (
     <Text variant="supporting" color="error" className="text-center">
-      {errorCount === 1 ? 'Check the marked answer above' : `Check the ${errorCount} marked answers above`}
+      {errorCount === 1 ? 'Check the marked answer' : `Check the ${errorCount} marked answers`}
     </Text>
   );
 }

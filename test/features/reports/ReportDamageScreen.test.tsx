@@ -66,7 +66,7 @@ test('an empty form names everything that is missing', async () => {
     "Choose what's wrong",
     'Describe it in at least 10 characters',
     'Add at least one photo',
-    'Check the 4 marked answers above',
+    'Check the 4 marked answers',
   ]) {
     expect(screen.getByText(message)).toBeOnTheScreen();
   }

@@ -42,11 +42,16 @@ export function usePhotoPicker(onPicked: (photos: DraftPhoto[]) => void) {
         return;
       }
       const pickedPhotos = await photos.pickPhotos(source, maxCount);
-      const results = await Promise.allSettled(pickedPhotos.map((photo) => preparePhoto(photos, photo)));
-      const preparedPhotos = results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
+      const preparedPhotos: DraftPhoto[] = [];
+      // One at a time, because a decoded camera photo can take hundreds of megabytes.
+      for (const photo of pickedPhotos) {
+        const preparedPhoto = await preparePhoto(photos, photo).catch(() => undefined);
+        if (preparedPhoto) preparedPhotos.push(preparedPhoto);
+      }
       if (preparedPhotos.length > 0) onPicked(preparedPhotos);
-      if (preparedPhotos.length < results.length)
-        throw new Error(`Prepared ${preparedPhotos.length} of ${results.length} photos`);
+      if (preparedPhotos.length < pickedPhotos.length) {
+        throw new Error(`Prepared ${preparedPhotos.length} of ${pickedPhotos.length} photos`);
+      }
     },
   });
 
