@@ -7,7 +7,7 @@ import { isAccurate } from './progress/progress';
 
 function describeSignal({ progress: { fix } }: JourneyState): string | undefined {
   if (!fix) return 'Finding where you are…';
-  return isAccurate(fix) ? undefined : 'Your location is only approximate, so directions may lag behind.';
+  return isAccurate(fix) ? undefined : 'Your location is only approximate.';
 }
 
 export function hasNotices(state: JourneyState): boolean {
@@ -33,9 +33,9 @@ export function JourneyNotices({ state, replanLabel, onReplan }: JourneyNoticesP
       )}
       {needsReplan(state) &&
         (isOnline ? (
-          <Button icon="git-branch-outline" label={replanLabel} onPress={onReplan} />
+          <Button label={replanLabel} onPress={onReplan} />
         ) : (
-          <Banner tone="offline" message="You're offline. You can plan again once you have a signal." />
+          <Banner tone="offline" message="You're offline. Planning again needs a signal." />
         ))}
     </>
   );

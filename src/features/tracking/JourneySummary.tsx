@@ -18,29 +18,29 @@ function describeSummary(state: JourneyState) {
     `${formatDistance(remainingM)} to go`,
     `${formatSpokenDistance(remainingM)} to go`,
   ];
-  // The forecast assumes that the traveller follows the plan.
-  if (needsReplan(state)) return { title: 'Arrival unknown', detail: distance, spokenDetail: spokenDistance };
+  // An arrival time would assume that the traveller can follow the plan.
+  if (needsReplan(state)) return { title: distance, spokenLabel: spokenDistance };
 
   const { arrivalMs } = forecast;
   const title = `Arrive ${formatArrivalTime(arrivalMs)}`;
   if (arrivalMs - nowMs >= MIN_DATED_DURATION_MS) {
     const day = formatInlineDate(getLondonDate(arrivalMs), nowMs);
-    return { title: `${title} ${day}`, detail: distance, spokenDetail: spokenDistance };
+    return { title: `${title} ${day}`, detail: distance, spokenLabel: joinSpokenParts(title, day, spokenDistance) };
   }
   const minutes = Math.max(1, Math.ceil((arrivalMs - nowMs) / MINUTE_MS));
   return {
     title,
     detail: joinParts(formatDuration(minutes), distance),
-    spokenDetail: joinSpokenParts(formatSpokenDuration(minutes), spokenDistance),
+    spokenLabel: joinSpokenParts(title, formatSpokenDuration(minutes), spokenDistance),
   };
 }
 
 export function JourneySummary({ state }: { state: JourneyState }) {
-  const { title, detail, spokenDetail } = describeSummary(state);
+  const { title, detail, spokenLabel } = describeSummary(state);
   return (
-    <View accessible role="group" aria-label={joinSpokenParts(title, spokenDetail)} className="flex-1">
+    <View accessible role="group" aria-label={spokenLabel} className="flex-1">
       <Text variant="figure">{title}</Text>
-      <Text variant="supporting">{detail}</Text>
+      {detail ? <Text variant="supporting">{detail}</Text> : null}
     </View>
   );
 }

@@ -52,7 +52,7 @@ export function TrackingMap({ option, state: { progress, forecast }, padding }: 
       onUserPan={() => setIsFollowing(false)}
     >
       {!isFollowing && !hasArrived && (
-        <View className="absolute bottom-7 left-4">
+        <View className="absolute bottom-10 left-4">
           <Button isFloating icon="navigate" label="Re-centre" onPress={() => setIsFollowing(true)} />
         </View>
       )}

@@ -167,7 +167,7 @@ describe('off the route', () => {
   test('offline, says that planning again needs a signal', async () => {
     await leaveRoute({ isOnline: false });
 
-    expect(screen.getByText(/You can plan again once you have a signal/)).toBeOnTheScreen();
+    expect(screen.getByText(/Planning again needs a signal/)).toBeOnTheScreen();
   });
 });
 

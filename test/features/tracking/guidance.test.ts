@@ -55,6 +55,10 @@ describe('at the stop', () => {
     expect(guidance).toMatchObject({ figure: '6 min', departure: { status: 'live', statusText: '4 min late' } });
   });
 
+  test('a departure that has passed shows its time instead of "Due"', () => {
+    expect(getGuidance(BUS_LEGS, [200, 100], '08:55')?.figure).toBe('08:48');
+  });
+
   test('a departure with no live data is labelled scheduled', () => {
     expect(getGuidance(BUS_LEGS, [200, 100], '08:44')).toMatchObject({
       figure: '08:48',

@@ -153,7 +153,7 @@ function describeDeviation(state: JourneyState, distanceM: number): Guidance {
     figure: `${formatDistance(distanceM)} away`,
     spokenFigure: `${formatSpokenDistance(distanceM)} away`,
     instruction: "You're off the route",
-    detail: 'Head back to the line on the map, or plan again.',
+    detail: 'Head back, or plan again.',
     alert: 'offRoute',
   };
 }

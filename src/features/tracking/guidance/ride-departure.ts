@@ -1,6 +1,7 @@
-import { describeDeparture } from '@/features/departures';
-import { formatPunctuality, type Leg } from '@/features/planner';
+import { describeDeparture, GRACE_MS } from '@/features/departures';
+import { formatPunctuality, formatRideName, type Leg } from '@/features/planner';
 import { formatTime } from '@/shared/time/format-time';
+import { getEpochMs } from '@/shared/time/london-time';
 
 import type { JourneyState } from '../progress/journey-state';
 import { getRideStatus, type RideStatus } from '../progress/ride-status';
@@ -40,5 +41,14 @@ export function describeRideDeparture(ride: TrackedLeg, { statuses, nowMs }: Jou
     nowMs,
   );
   const statusText = isCancelled ? 'Cancelled' : (dayText ?? formatRideStatus(leg, rideStatus));
-  return { leg, description: `to ${destination}`, timeText, statusText, status, spokenLabel };
+  const departure = { leg, description: `to ${destination}`, timeText, statusText, status, spokenLabel };
+  if (isCancelled || getEpochMs(rideStatus.start) >= nowMs - GRACE_MS) return departure;
+
+  // A departure board drops this ride, so its wording would stay at "Due".
+  const pastTime = formatTime(rideStatus.start);
+  return {
+    ...departure,
+    timeText: pastTime,
+    spokenLabel: `${formatRideName(leg)} to ${destination}, was due at ${pastTime}`,
+  };
 }
