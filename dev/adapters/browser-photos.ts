@@ -14,6 +14,7 @@ export const browserPhotos: PhotoAdapter = {
     const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: source === 'library' && maxCount > 1 });
     return (assets ?? []).slice(0, maxCount);
   },
+  recoverPhotos: async () => [],
   async resizePhoto(photo, maxEdgePixels, quality) {
     const jpeg = await encodeJpeg(photo, maxEdgePixels, quality);
     return { ...jpeg, byteCount: (await fetchBlob(jpeg.uri)).size };

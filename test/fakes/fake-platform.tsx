@@ -71,6 +71,7 @@ export function createFakePlatform(initialState: Partial<typeof DEFAULT_STATE> =
       pickPhotos: jest.fn(async (source: PhotoSource, _maxCount: number) => [
         { uri: `file:///cache/${source}.jpg`, width: 1600, height: 1200 },
       ]),
+      recoverPhotos: jest.fn(async (): Promise<Photo[]> => []),
       resizePhoto: jest.fn(async (photo: Photo, _maxEdgePixels: number, _quality: number) => ({
         ...photo,
         byteCount: 400_000,

@@ -39,6 +39,8 @@ export interface PhotoAdapter {
   requestPermission(source: PhotoSource): Promise<PermissionStatus>;
   /** Resolves to an empty list when the traveller cancels. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<Photo[]>;
+  /** Returns, once, the result of a pick during which Android ended the app to free memory. */
+  recoverPhotos(): Promise<Photo[]>;
   /** Re-encodes as JPEG, scaled down so that the long edge is at most `maxEdgePixels`. */
   resizePhoto(photo: Photo, maxEdgePixels: number, quality: number): Promise<Photo & { byteCount: number }>;
 }

@@ -5,6 +5,7 @@ import { nativePhotos } from '@/shared/platform/native/native-photos';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1234 })) }));
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
@@ -43,6 +44,16 @@ test('drops the photos beyond maxCount from a picker that ignores the limit', as
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 
   expect(await nativePhotos.pickPhotos('library', 2)).toHaveLength(2);
+});
+
+test.each([
+  [{ canceled: false, assets: [HEIC_PHOTO] }, [HEIC_PHOTO]],
+  [{ code: 'ERR_PICK', message: 'Failed to pick media' }, []],
+  [null, []],
+])('recovers from the pending result %j the photos %j', async (result, expectedPhotos) => {
+  (ImagePicker.getPendingResultAsync as jest.Mock).mockResolvedValue(result);
+
+  expect(await nativePhotos.recoverPhotos()).toEqual(expectedPhotos);
 });
 
 test.each([

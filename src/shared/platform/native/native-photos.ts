@@ -2,11 +2,15 @@ import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { encodeJpeg } from '../encode-jpeg';
-import type { PermissionStatus, PhotoAdapter } from '../platform';
+import type { PermissionStatus, Photo, PhotoAdapter } from '../platform';
 import { convertPermission } from './permission-status';
 
 // The system photo picker runs outside the app and returns only the chosen photos, so it needs no permission.
 const LIBRARY_PERMISSION: PermissionStatus = 'granted';
+
+function convertAsset({ uri, width, height }: ImagePicker.ImagePickerAsset): Photo {
+  return { uri, width, height };
+}
 
 export const nativePhotos: PhotoAdapter = {
   getPermission: async (source) =>
@@ -24,7 +28,12 @@ export const nativePhotos: PhotoAdapter = {
             allowsMultipleSelection: maxCount > 1,
             selectionLimit: maxCount,
           });
-    return (assets ?? []).slice(0, maxCount).map(({ uri, width, height }) => ({ uri, width, height }));
+    return (assets ?? []).slice(0, maxCount).map(convertAsset);
+  },
+
+  async recoverPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? (result.assets ?? []).map(convertAsset) : [];
   },
 
   async resizePhoto(photo, maxEdgePixels, quality) {
