@@ -1,7 +1,16 @@
 import { useCachedResource } from '@/shared/api/useCachedResource';
 import { useRegion } from '@/shared/platform/PlatformProvider';
-import { Card, DividedList, QueryView, Screen, ScreenHeader, Section, StateCard, useUpdatedStamp } from '@/shared/ui';
-import { StaleBanner } from '@/shared/ui/StaleBanner';
+import {
+  Card,
+  DividedList,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  Section,
+  StaleBanner,
+  StateCard,
+  useUpdatedStamp,
+} from '@/shared/ui';
 
 import { ContactRow } from './ContactRow';
 import { contactsResource, type Contact } from './contacts-resource';

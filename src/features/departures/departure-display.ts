@@ -24,7 +24,7 @@ export interface DepartureDisplay {
   spokenLabel: string;
 }
 
-export function getDepartureMs({ isLive, expected, scheduled }: DisplayedDeparture): number {
+function getDepartureMs({ isLive, expected, scheduled }: DisplayedDeparture): number {
   return Date.parse(isLive && expected ? expected : scheduled);
 }
 

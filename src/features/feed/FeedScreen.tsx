@@ -9,10 +9,10 @@ import {
   ScreenHeader,
   Skeleton,
   SkeletonBlock,
+  StaleBanner,
   StateCard,
   useUpdatedStamp,
 } from '@/shared/ui';
-import { StaleBanner } from '@/shared/ui/StaleBanner';
 
 import { feedResource } from './feed-resource';
 import { FeedPostCard } from './FeedPostCard';

@@ -1,3 +1,5 @@
+import type { Stop } from '@/features/stops';
+
 import type { FeedPost } from './feed-resource';
 
 /** What a screen is showing: a stop and its routes, or a route and its stops. */
@@ -6,8 +8,8 @@ export interface NoticeScope {
   stopIds: readonly string[];
 }
 
-function isInPeriod({ startsAt, endsAt }: FeedPost, timeMs: number): boolean {
-  return (!startsAt || Date.parse(startsAt) <= timeMs) && (!endsAt || timeMs < Date.parse(endsAt));
+function overlapsPeriod({ startsAt, endsAt }: FeedPost, startMs: number, endMs: number): boolean {
+  return (!startsAt || Date.parse(startsAt) <= endMs) && (!endsAt || startMs < Date.parse(endsAt));
 }
 
 /** An empty `noticeValues` does not restrict the notice. */
@@ -15,14 +17,22 @@ function matchesValues(noticeValues: string[], scopeValues: readonly string[]): 
   return noticeValues.length === 0 || noticeValues.some((value) => scopeValues.includes(value));
 }
 
-export function isActiveNotice(post: FeedPost, timeMs: number): boolean {
-  return post.routeNumbers.length + post.stopIds.length > 0 && isInPeriod(post, timeMs);
+/** True if the post is a notice at any time from `startMs` to `endMs` inclusive. */
+export function isActiveNotice(post: FeedPost, startMs: number, endMs = startMs): boolean {
+  return post.routeNumbers.length + post.stopIds.length > 0 && overlapsPeriod(post, startMs, endMs);
 }
 
-export function selectNotices(posts: FeedPost[], scope: NoticeScope, timeMs: number): FeedPost[] {
+/** A notice names a station, but trips call at its platforms. Adds the stops that `stopIds` are boarding points of. */
+export function addParentStopIds(stopIds: readonly string[], stops: readonly Stop[]): string[] {
+  const boardingStopIds = new Set(stopIds);
+  const parentStops = stops.filter((stop) => stop.boardingStopIds.some((id) => boardingStopIds.has(id)));
+  return [...stopIds, ...parentStops.map((stop) => stop.id)];
+}
+
+export function selectNotices(posts: FeedPost[], scope: NoticeScope, startMs: number, endMs = startMs): FeedPost[] {
   return posts.filter(
     (post) =>
-      isActiveNotice(post, timeMs) &&
+      isActiveNotice(post, startMs, endMs) &&
       matchesValues(post.routeNumbers, scope.routeNumbers) &&
       matchesValues(post.stopIds, scope.stopIds),
   );

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { apiClient } from '@/shared/api/client';
 import { usePlatform, useRegion } from '@/shared/platform/PlatformProvider';
-import { Card, DividedList, Icon, ListRow, Screen, ScreenHeader, Section, Text } from '@/shared/ui';
-import { Wordmark } from '@/shared/ui/Wordmark';
+import { Card, DividedList, Icon, ListRow, Screen, ScreenHeader, Section, Text, Wordmark } from '@/shared/ui';
 
 const TYPEFACE_CREDIT = 'Set in Cormorant Garamond, Jost and JetBrains Mono, under the SIL Open Font License';
 

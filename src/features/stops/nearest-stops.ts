@@ -2,7 +2,7 @@ import { computeDistanceM, type Coordinate } from '@/shared/geo/coordinate';
 
 import type { Stop } from './types';
 
-export interface StopDistance {
+interface StopDistance {
   stop: Stop;
   distanceM: number;
 }

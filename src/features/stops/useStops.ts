@@ -2,7 +2,7 @@ import { defineCachedResource } from '@/shared/api/cached-resource';
 import { useCachedResource } from '@/shared/api/useCachedResource';
 import { MINUTE_MS } from '@/shared/time/london-time';
 
-import type { Stop, StopCatalogue, StopList } from './types';
+import type { StopCatalogue, StopList } from './types';
 
 /** Stops and timetables change only when the council imports new data. */
 export const REGION_DATA_STALE_TIME_MS = 15 * MINUTE_MS;
@@ -26,9 +26,4 @@ function getCatalogue(stopList: StopList): StopCatalogue {
 export function useStops() {
   const resource = useCachedResource(STOPS_RESOURCE, { staleTimeMs: REGION_DATA_STALE_TIME_MS });
   return { ...resource, data: resource.data && getCatalogue(resource.data) };
-}
-
-export function useStop(stopId: string | undefined): Stop | undefined {
-  const { data: catalogue } = useStops();
-  return stopId === undefined ? undefined : catalogue?.stopsById.get(stopId);
 }

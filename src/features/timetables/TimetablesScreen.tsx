@@ -11,12 +11,12 @@ import {
   Screen,
   SearchField,
   Section,
+  StaleBanner,
   StateCard,
   TabHeader,
   UpdatedStamp,
   useRefreshControl,
 } from '@/shared/ui';
-import { StaleBanner } from '@/shared/ui/StaleBanner';
 
 import { SearchResultRow } from './SearchResultRow';
 import { TimetableQueryView } from './TimetableQueryView';

@@ -53,7 +53,7 @@ function buildCell(pattern: TimetablePattern, trip: PatternTrip, position: numbe
   };
 }
 
-export function getStartTime(column: GridColumn): number {
+function getStartTime(column: GridColumn): number {
   return column.cells.find(Boolean)?.time ?? 0;
 }
 

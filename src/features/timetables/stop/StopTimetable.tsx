@@ -23,7 +23,9 @@ interface StopTimetableProps {
 export function StopTimetable({ timetables, stop, onDeparturePress, onRoutePress }: StopTimetableProps) {
   const nowMs = useNow();
   const today = getLondonDate(nowMs);
-  const [date, setDate] = useState(today);
+  const [chosenDate, setDate] = useState(today);
+  // The screen can stay open past midnight.
+  const date = chosenDate < today ? today : chosenDate;
   const [filterLabel, setFilterLabel] = useState<string>();
   const [hasEarlierDepartures, setHasEarlierDepartures] = useState(false);
 
@@ -63,8 +65,9 @@ export function StopTimetable({ timetables, stop, onDeparturePress, onRoutePress
       <View className="gap-2 px-5">
         <Notices
           routeNumbers={(filter ? [filter] : filters).map(({ label }) => label)}
-          stopIds={[stop.id]}
-          at={date === today ? undefined : new Date(getLondonEpochMs(date, '12:00'))}
+          stopIds={[stop.id, ...stop.boardingStopIds]}
+          at={date === today ? undefined : new Date(getLondonEpochMs(date, '00:00'))}
+          until={new Date(getLondonEpochMs(date, '23:59'))}
         />
         {filteredRouteId && (
           <Button
