@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import { ProblemError } from '../../http/problem.js';
 import type { Job } from '../../jobs.js';
 import { NORMAL_MOBILITY } from './mobility.js';
 import { getTransitPlanner } from './transit-planner.js';
@@ -9,17 +8,13 @@ export const prepareTransitRouter: Job = {
   name: 'prepare-transit-router',
   intervalMs: 1000,
   async run({ clock, regionStore, liveStore }) {
-    try {
-      for (const direction of ['forward', 'backward'] as const) {
-        await setImmediate();
-        const { router } = getTransitPlanner(regionStore.getRegion());
-        const time = Math.floor(clock.now().getTime() / 1000);
-        const liveUpdates = liveStore.getLiveUpdates();
-        router.prepare({ direction, time, mobility: NORMAL_MOBILITY, liveUpdates });
-      }
-    } catch (error) {
-      const isBeforeFirstImport = error instanceof ProblemError && error.code === 'region_unavailable';
-      if (!isBeforeFirstImport) throw error;
+    for (const direction of ['forward', 'backward'] as const) {
+      await setImmediate();
+      const region = regionStore.findRegion();
+      if (!region) return;
+      const time = Math.floor(clock.now().getTime() / 1000);
+      const liveUpdates = liveStore.getLiveUpdates();
+      getTransitPlanner(region).router.prepare({ direction, time, mobility: NORMAL_MOBILITY, liveUpdates });
     }
   },
 };

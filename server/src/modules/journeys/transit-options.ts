@@ -21,7 +21,7 @@ export interface TransitPlanInput {
 }
 
 const { maxOptionCount } = DOMAIN_RULES.journey;
-/** A walk up to this long is always offered. A longer one is offered when it is not much worse than the best ride. */
+/** A walk up to this long is sensible in itself. A longer one must be not much worse than the best ride. */
 const SHORT_WALK_SECONDS = 20 * 60;
 const MAX_WALK_TO_RIDE_RATIO = 1.75;
 /** Paging goes back this far before now, or before the requested time if that is earlier. */
@@ -97,11 +97,16 @@ function findSensibleWalk(query: TransitQuery, rides: Journey[], distanceM: numb
   const walkSeconds = computeWalkSeconds(distanceM, query.mobility);
   const bestRideSeconds = Math.min(...rides.map((ride) => computeTimeNeeded(query, ride)));
   if (walkSeconds > Math.max(SHORT_WALK_SECONDS, bestRideSeconds * MAX_WALK_TO_RIDE_RATIO)) return undefined;
-  return buildWalkingJourney(
+  const walk = buildWalkingJourney(
     distanceM,
     query.direction === 'forward' ? query.time : query.time - walkSeconds,
     query.mobility,
   );
+  // Every ride needs less walking, so a direct one within the walk's times is better in every way.
+  const isBeaten = rides.some(
+    (ride) => ride.rideCount === 1 && ride.departureTime >= walk.departureTime && ride.arrivalTime <= walk.arrivalTime,
+  );
+  return isBeaten ? undefined : walk;
 }
 
 /** Returns the journey's duration plus the wait between it and the requested time. */

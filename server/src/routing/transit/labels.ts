@@ -6,39 +6,31 @@ export const UNREACHED = 1_000_000_000;
 
 /** For each key, the least value achieved with at most each number of rides. */
 export class RoundLabels {
-  private readonly values: Int32Array;
+  /** By round, then by key. */
+  readonly rounds: Int32Array[];
   /** Rounds that the search has not reached hold nothing yet, so that no time goes on keeping them up to date. */
-  private openLength = 0;
+  private openRoundCount = 0;
 
-  constructor(
-    private readonly keyCount: number,
-    roundCount: number,
-  ) {
-    this.values = new Int32Array(keyCount * roundCount);
+  constructor(keyCount: number, roundCount: number) {
+    this.rounds = Array.from({ length: roundCount }, () => new Int32Array(keyCount));
   }
 
   reset(): void {
-    this.values.fill(UNREACHED, 0, this.keyCount);
-    this.openLength = this.keyCount;
+    this.rounds[0].fill(UNREACHED);
+    this.openRoundCount = 1;
   }
 
   /** A round that is reached for the first time starts with the values of the one before. */
   openRound(round: number): void {
-    if (round * this.keyCount < this.openLength) return;
-    this.values.copyWithin(this.openLength, this.openLength - this.keyCount, this.openLength);
-    this.openLength += this.keyCount;
-  }
-
-  get(round: number, key: number): number {
-    return this.values[round * this.keyCount + key];
+    if (round < this.openRoundCount) return;
+    this.rounds[round].set(this.rounds[round - 1]);
+    this.openRoundCount++;
   }
 
   /** A value achieved in one round also holds for the later ones. */
   lower(round: number, key: number, value: number): void {
-    const { values, keyCount, openLength } = this;
-    for (let index = round * keyCount + key; index < openLength && value < values[index]; index += keyCount) {
-      values[index] = value;
-    }
+    const { rounds, openRoundCount } = this;
+    for (let index = round; index < openRoundCount && value < rounds[index][key]; index++) rounds[index][key] = value;
   }
 }
 

@@ -50,8 +50,6 @@ export function findRunSequences(query: RaptorQuery, labels: Labels): RunSequenc
 class RaptorSearch {
   readonly sequences: RunSequence[] = [];
   private segments: Segment[] = [];
-  /** The segment that has improved the arrival at the destination in this round, or `NO_INDEX`. */
-  private arrivingSegment = NO_INDEX;
 
   constructor(
     private readonly query: RaptorQuery,
@@ -70,45 +68,46 @@ class RaptorSearch {
     for (let round = 1; readyNodes.size > 0; round++) {
       openRound(this.labels, round);
       const firstSegment = this.segments.length;
-      for (let index = 0; index < readyNodes.size; index++) this.boardRuns(round, readyNodes.values[index]);
+      this.boardRuns(round);
       readyNodes.clear();
 
-      for (let segment = firstSegment; segment < this.segments.length; segment++) this.rideSegment(round, segment);
-      this.recordArrival(round, startTime);
+      const arrivingSegment = this.rideSegments(round, firstSegment);
+      if (arrivingSegment !== NO_INDEX) this.recordArrival(round, startTime, arrivingSegment);
 
-      if (round < maxRides) {
-        for (let index = 0; index < alightedNodes.size; index++)
-          this.relaxTransfers(round, alightedNodes.values[index]);
-      }
+      if (round < maxRides) this.relaxTransfers(round);
       alightedNodes.clear();
     }
   }
 
-  /** Tries the departures from `node` that have only now become catchable. */
-  private boardRuns(round: number, node: number): void {
+  /** At each ready node, tries the departures that have only now become catchable. */
+  private boardRuns(round: number): void {
     const { departures } = this.query.network;
     const { firstIndexes, times, runIds, positions } = departures;
-    const { readyTimes, readySegments, triedDepartures, boardedPositions, arrivalLimits } = this.labels;
-    const first = findFirstDeparture(departures, node, readyTimes.get(round - 1, node));
-    const end = Math.min(triedDepartures.get(round, node), firstIndexes[node + 1]);
-    const arrivalLimit = arrivalLimits[round];
-    for (let index = first; index < end && times[index] < arrivalLimit; index++) {
-      if (positions[index] < boardedPositions.get(round, runIds[index])) {
-        this.addSegment(round, runIds[index], positions[index], readySegments[node]);
+    const { readyNodes, readyTimes, readySegments, triedDepartures } = this.labels;
+    const boardedPositions = this.labels.boardedPositions.rounds[round];
+    const arrivalLimit = this.labels.arrivalLimits[round];
+    for (let readyIndex = 0; readyIndex < readyNodes.size; readyIndex++) {
+      const node = readyNodes.values[readyIndex];
+      const first = findFirstDeparture(departures, node, readyTimes.rounds[round - 1][node]);
+      const end = Math.min(triedDepartures.rounds[round][node], firstIndexes[node + 1]);
+      for (let index = first; index < end && times[index] < arrivalLimit; index++) {
+        if (positions[index] < boardedPositions[runIds[index]])
+          this.addSegment(round, runIds[index], positions[index], readySegments[node]);
       }
+      triedDepartures.lower(round, node, first);
+      // Being ready sooner gains nothing unless it catches the departure before, so only that counts as an improvement.
+      readyTimes.lower(round - 1, node, first > firstIndexes[node] ? times[first - 1] + 1 : -UNREACHED);
     }
-    triedDepartures.lower(round, node, first);
-    // Being ready sooner gains nothing unless it catches the departure before, so only that counts as an improvement.
-    readyTimes.lower(round - 1, node, first > firstIndexes[node] ? times[first - 1] + 1 : -UNREACHED);
   }
 
   /** No run overtakes an earlier one of its line, so riding one makes the later ones useless from there on. */
   private addSegment(round: number, runId: number, boardingPosition: number, previousSegment: number): void {
     const { lines, firstRunIds, lineIndexesByRunId } = this.query.network;
     const { boardedPositions } = this.labels;
+    const positionsByRunId = boardedPositions.rounds[round];
     const lineIndex = lineIndexesByRunId[runId];
     const line = lines[lineIndex];
-    const lastPosition = Math.min(boardedPositions.get(round, runId), line.nodes.length - 1);
+    const lastPosition = Math.min(positionsByRunId[runId], line.nodes.length - 1);
     this.segments.push({
       line,
       runIndex: runId - firstRunIds[lineIndex],
@@ -116,36 +115,56 @@ class RaptorSearch {
       lastPosition,
       previousSegment,
     });
-    for (let id = runId; id < firstRunIds[lineIndex + 1] && boardingPosition < boardedPositions.get(round, id); id++) {
+    for (let id = runId; id < firstRunIds[lineIndex + 1] && boardingPosition < positionsByRunId[id]; id++) {
       boardedPositions.lower(round, id, boardingPosition);
     }
   }
 
-  private rideSegment(round: number, segment: number): void {
-    const { line, runIndex, boardingPosition, lastPosition } = this.segments[segment];
+  /** Alights wherever that improves a node. Returns the segment that improves the arrival most, or `NO_INDEX`. */
+  private rideSegments(round: number, firstSegment: number): number {
     const { alightTimes, alightedNodes, alightSegments, egressDurations, arrivalLimits } = this.labels;
-    for (let position = boardingPosition + 1; position <= lastPosition; position++) {
-      const time = getArrival(line, runIndex, position);
-      if (time >= arrivalLimits[round]) return;
-      const node = line.nodes[position];
-      if (time >= alightTimes.get(round, node) || !line.canAlight[position]) continue;
-      alightTimes.lower(round, node, time);
-      alightedNodes.add(node);
-      alightSegments[node] = segment;
-      if (time + egressDurations[node] < arrivalLimits[round]) {
+    const timesByNode = alightTimes.rounds[round];
+    let arrivingSegment = NO_INDEX;
+    for (let segment = firstSegment; segment < this.segments.length; segment++) {
+      const { line, runIndex, boardingPosition, lastPosition } = this.segments[segment];
+      for (let position = boardingPosition + 1; position <= lastPosition; position++) {
+        const time = getArrival(line, runIndex, position);
+        if (time >= arrivalLimits[round]) break;
+        const node = line.nodes[position];
+        if (time >= timesByNode[node] || !line.canAlight[position]) continue;
+        alightTimes.lower(round, node, time);
+        alightedNodes.add(node);
+        alightSegments[node] = segment;
+        if (time + egressDurations[node] >= arrivalLimits[round]) continue;
         this.lowerArrivalLimits(round, time + egressDurations[node]);
-        this.arrivingSegment = segment;
+        arrivingSegment = segment;
+      }
+    }
+    return arrivingSegment;
+  }
+
+  private relaxTransfers(round: number): void {
+    const { firstIndexes, toNodes, durations } = this.query.transfers;
+    const { alightedNodes, alightSegments } = this.labels;
+    const alightTimes = this.labels.alightTimes.rounds[round];
+    const readyTimes = this.labels.readyTimes.rounds[round];
+    const arrivalLimit = this.labels.arrivalLimits[round + 1];
+    for (let index = 0; index < alightedNodes.size; index++) {
+      const fromNode = alightedNodes.values[index];
+      if (alightTimes[fromNode] >= arrivalLimit) continue;
+      for (let transfer = firstIndexes[fromNode]; transfer < firstIndexes[fromNode + 1]; transfer++) {
+        const time = alightTimes[fromNode] + durations[transfer];
+        if (time < readyTimes[toNodes[transfer]])
+          this.markReady(round, toNodes[transfer], time, alightSegments[fromNode]);
       }
     }
   }
 
-  private recordArrival(round: number, startTime: number): void {
-    const runs: LineRun[] = [];
-    for (let segment = this.arrivingSegment; segment !== NO_INDEX; segment = this.segments[segment].previousSegment) {
-      runs.unshift(this.segments[segment]);
-    }
-    if (runs.length > 0) this.sequences.push({ startTime, arrivalTime: this.labels.arrivalLimits[round], runs });
-    this.arrivingSegment = NO_INDEX;
+  private markReady(round: number, node: number, time: number, previousSegment: number): void {
+    const { readyTimes, readyNodes, readySegments } = this.labels;
+    readyTimes.lower(round, node, time);
+    readyNodes.add(node);
+    readySegments[node] = previousSegment;
   }
 
   private lowerArrivalLimits(round: number, time: number): void {
@@ -154,21 +173,11 @@ class RaptorSearch {
       arrivalLimits[index] = Math.min(arrivalLimits[index], time);
   }
 
-  private relaxTransfers(round: number, fromNode: number): void {
-    const { firstIndexes, toNodes, durations } = this.query.transfers;
-    const { alightTimes, alightSegments, arrivalLimits } = this.labels;
-    const alightTime = alightTimes.get(round, fromNode);
-    if (alightTime >= arrivalLimits[round + 1]) return;
-    for (let transfer = firstIndexes[fromNode]; transfer < firstIndexes[fromNode + 1]; transfer++) {
-      this.markReady(round, toNodes[transfer], alightTime + durations[transfer], alightSegments[fromNode]);
+  private recordArrival(round: number, startTime: number, lastSegment: number): void {
+    const runs: LineRun[] = [];
+    for (let segment = lastSegment; segment !== NO_INDEX; segment = this.segments[segment].previousSegment) {
+      runs.unshift(this.segments[segment]);
     }
-  }
-
-  private markReady(round: number, node: number, time: number, previousSegment: number): void {
-    const { readyTimes, readyNodes, readySegments } = this.labels;
-    if (time >= readyTimes.get(round, node)) return;
-    readyTimes.lower(round, node, time);
-    readyNodes.add(node);
-    readySegments[node] = previousSegment;
+    this.sequences.push({ startTime, arrivalTime: this.labels.arrivalLimits[round], runs });
   }
 }

@@ -78,8 +78,8 @@ describe('walking', () => {
     expect(options.map(({ walkM, legs }) => [walkM, legs.map((leg) => leg.mode)])).toEqual([[151, ['walk']]]);
   });
 
-  test('is not offered when it takes far longer than the bus', () => {
-    const { options } = planResponse({ when: '2027-01-12T07:58:00Z' });
+  test('is not offered when a direct bus leaves later and arrives earlier', () => {
+    const { options } = planResponse({ when: '2027-01-12T07:50:00Z' });
 
     expect(options.map((option) => option.id)).not.toContain('walk');
   });
