@@ -7,7 +7,6 @@ import { openTab, useAppNavigation, type ScreenProps } from '@/navigation/routes
 import type { Coordinate } from '@/shared/geo/coordinate';
 import { useUserLocation } from '@/shared/location/useUserLocation';
 import { LocateButton } from '@/shared/map/LocateButton';
-import type { MapCamera } from '@/shared/map/map-types';
 import { MapButton } from '@/shared/map/MapButton';
 import { MapView, type MapViewHandle } from '@/shared/map/MapView';
 import { useRegion } from '@/shared/platform/PlatformProvider';
@@ -21,10 +20,8 @@ import { PinListSheet } from './PinListSheet';
 import { StopSheet } from './StopSheet';
 import { useLivePosition } from './useLivePosition';
 import { useMapContent } from './useMapContent';
+import { LOCATED_ZOOM, useMapTabCamera } from './useMapTabCamera';
 
-const LOCATED_ZOOM = 14.8;
-/** A bus stop needs the closest view, to tell it from the stop across the road. */
-const SELECTED_ZOOMS = { bus: 16.5, station: 15, parkride: 15, car: 16 };
 /** The search field and the layer chips. */
 const HEADER_HEIGHT = 116;
 
@@ -37,6 +34,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const { selectedStop, selectedVehicle, selectedPin } = content;
   const { position: firstPosition } = useUserLocation();
   const position = useLivePosition(firstPosition);
+  const { camera, releaseCamera } = useMapTabCamera(firstPosition, selectedPin);
 
   const mapRef = useRef<MapViewHandle>(null);
   const centerRef = useRef(region.center);
@@ -45,16 +43,9 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const [screenHeight, setScreenHeight] = useState(window.height);
   // A sheet also covers the tab bar, which is below this screen.
   const coveredHeight = sheetHeight - (window.height - screenHeight);
-  // The map opens on the traveller, but never moves to a late fix once it is in use.
-  const [hasInteracted, setHasInteracted] = useState(false);
-  if (selectedPin && !hasInteracted) setHasInteracted(true);
-
-  let camera: MapCamera | undefined;
-  if (selectedPin) camera = { center: selectedPin, minZoom: SELECTED_ZOOMS[selectedPin.kind] };
-  else if (firstPosition && !hasInteracted) camera = { center: firstPosition, zoom: LOCATED_ZOOM };
 
   function centerOnPosition(center: Coordinate) {
-    setHasInteracted(true);
+    releaseCamera();
     mapRef.current?.moveCamera({ center, minZoom: LOCATED_ZOOM });
   }
 
@@ -98,7 +89,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
         }
         onPinPress={content.selectPin}
         onPress={content.clearSelection}
-        onUserPan={() => setHasInteracted(true)}
+        onUserPan={releaseCamera}
         onCenterChange={(center) => (centerRef.current = center)}
       />
       {!selectedPin && (

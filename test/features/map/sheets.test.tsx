@@ -65,6 +65,16 @@ test("a car's sheet opens the booking portal", async () => {
   expect(platform.openInAppBrowser).toHaveBeenCalledWith(BOOKING_URL);
 });
 
+test('closing a sheet brings its pin back to the middle of the map', async () => {
+  await openSheet('Mill Lane');
+  const latUnderSheet = getMapProps().cameraMove.center.lat;
+
+  await pressControl('Close');
+
+  expect(getMapProps().cameraMove.center.lat).toBeGreaterThan(latUnderSheet);
+  expect(getMapProps().cameraMove.center.lat).toBeCloseTo(52.02, 2);
+});
+
 test('a press on the map closes the sheet', async () => {
   await openSheet('Market Square');
 
