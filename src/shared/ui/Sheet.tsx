@@ -92,7 +92,6 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
               props.onHeightChange?.(Math.min(layout.height + SHEET_HANDLE_HEIGHT, maxHeight))
             }
             className="gap-3 px-5"
-            style={{ paddingBottom: insets.bottom + 16 }}
           >
             <View className="flex-row items-start gap-2">
               <View className="min-h-11 flex-1 justify-center">
@@ -106,6 +105,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
               <IconButton icon="close" label="Close" variant="filled" onPress={onClose} />
             </View>
             {props.children}
+            <View style={{ height: insets.bottom + 4 }} />
           </SheetDialog>
         </NavigationContext>
       </BottomSheetScrollView>
