@@ -25,30 +25,45 @@ function computeAdvantageSeconds(alternative: Journey, journey: Journey, mobilit
   );
 }
 
-function areEquivalent(a: Journey, b: Journey): boolean {
-  return (
-    a.departureTime === b.departureTime &&
-    a.arrivalTime === b.arrivalTime &&
-    a.rideCount === b.rideCount &&
-    a.walkM === b.walkM
-  );
+function computeCostSeconds(journey: Journey, mobility: Mobility): number {
+  return journey.arrivalTime - journey.departureTime + computeEffortSeconds(journey, mobility);
+}
+
+/** Keeps the first of the journeys that `getKey` gives the same key. */
+function removeDuplicates(journeys: Journey[], getKey: (journey: Journey) => string): Journey[] {
+  const keys = journeys.map(getKey);
+  return journeys.filter((_, index) => keys.indexOf(keys[index]) === index);
+}
+
+function formatTripKey({ legs }: Journey): string {
+  return legs.map((leg) => (leg.kind === 'ride' ? `${leg.serviceDate} ${leg.tripIndex},` : '')).join('');
+}
+
+function formatOutcomeKey({ departureTime, arrivalTime, rideCount, walkM }: Journey): string {
+  return [departureTime, arrivalTime, rideCount, walkM].join();
 }
 
 /**
- * Removes duplicates, and each journey that another is preferable to. A journey that `meetsRequest` is only compared
- * with others that do: a better bus that has already left is no alternative.
+ * Keeps one journey for each sequence of trips, and removes each that another is preferable to. A journey that
+ * `meetsRequest` is only compared with others that do: a better bus that has already left is no alternative.
  */
 export function selectUsefulJourneys(
   journeys: Journey[],
   mobility: Mobility,
   meetsRequest: (journey: Journey) => boolean,
 ): Journey[] {
-  return journeys.filter((journey, index) =>
-    journeys.every((alternative, alternativeIndex) => {
-      if (meetsRequest(journey) && !meetsRequest(alternative)) return true;
-      if (areEquivalent(alternative, journey)) return alternativeIndex >= index;
-      return computeAdvantageSeconds(alternative, journey, mobility) <= 0;
-    }),
+  const bestFirst = journeys.toSorted(
+    (a, b) =>
+      Number(meetsRequest(b)) - Number(meetsRequest(a)) ||
+      computeCostSeconds(a, mobility) - computeCostSeconds(b, mobility),
+  );
+  const distinct = removeDuplicates(removeDuplicates(bestFirst, formatTripKey), formatOutcomeKey);
+  return distinct.filter((journey) =>
+    distinct.every(
+      (alternative) =>
+        (meetsRequest(journey) && !meetsRequest(alternative)) ||
+        computeAdvantageSeconds(alternative, journey, mobility) <= 0,
+    ),
   );
 }
 
@@ -59,6 +74,6 @@ export function computeWalkingCostSeconds(distanceM: number, mobility: Mobility)
 
 /** Walking can start at any time, so a journey must beat it on duration and effort alone. */
 export function beatsWalking(journey: Journey, walkingDistanceM: number, mobility: Mobility): boolean {
-  const costSeconds = journey.arrivalTime - journey.departureTime + computeEffortSeconds(journey, mobility);
+  const costSeconds = computeCostSeconds(journey, mobility);
   return journey.walkM < walkingDistanceM && costSeconds < computeWalkingCostSeconds(walkingDistanceM, mobility);
 }

@@ -60,20 +60,19 @@ export class TransitRouter {
     return this.search(raptorQuery).map((sequence) => this.completeJourney(query, space, sequence));
   }
 
-  /**
-   * Returns the journeys in `window` that are best on departure, arrival and changes, and the best ones just beyond it
-   * in the direction of the search.
-   */
+  /** Returns the journeys in `window` that no other, in it or beyond it, beats on departure, arrival and changes. */
   findWindowJourneys(query: TransitQuery, window: TimeWindow): Journey[] {
     return splitAtUtcMidnight(window).flatMap(({ fromTime, toTime }) => {
       const isAnotherDay = getUtcDayStart(fromTime) !== getUtcDayStart(query.time);
       if (isAnotherDay && !this.areBothEndsServed(query, { fromTime, toTime })) return [];
       const space = this.getSearchSpace({ ...query, time: fromTime });
       const times = [fromTime, toTime].map((time) => toNetworkTime(space.network, time));
-      const startTimes = { firstStartTime: Math.min(...times), lastStartTime: Math.max(...times) };
+      // The search from just beyond the window only serves to rule out what later journeys beat.
+      const startTimes = { firstStartTime: Math.min(...times), lastStartTime: Math.max(...times) + 1 };
       if (toTime - fromTime > LONG_WINDOW_SECONDS && !this.canArrive({ ...space, ...startTimes })) return [];
       return listEndpointVariants(space)
         .flatMap((endpoints) => this.search({ ...space, ...endpoints, ...startTimes }))
+        .filter((sequence) => sequence.startTime < startTimes.lastStartTime)
         .map((sequence) => this.completeJourney(query, space, sequence));
     });
   }

@@ -56,6 +56,12 @@ describe('the choice of stops', () => {
     expect(journeys).toEqual(['walk 300 m, Far 08:15 > bus 5 > Door 08:35']);
   });
 
+  test('offers one bus once, although two stops for it are about as good', () => {
+    const journeys = planJourneys(timetable, { from: { Near: 60, Far: 400 }, to: 'Door', departAt: '08:00' });
+
+    expect(journeys).toHaveLength(1);
+  });
+
   test('stays on to the door although walking from an earlier stop would arrive a minute sooner', () => {
     const journeys = planJourneys(timetable, { from: 'Near', to: { Early: 240, Door: 0 }, departAt: '08:00' });
 
