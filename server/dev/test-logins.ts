@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { LOCAL_TIME_ZONE } from '../src/clock.js';
 import type { AppContext } from '../src/context.js';
 import { computeDistanceM } from '../src/geo/index.js';
-import { upsertUser } from '../src/modules/auth/users.js';
+import { findUserId, upsertUser } from '../src/modules/auth/users.js';
 import type { BookingStatus } from '../src/modules/community-transport/rules.js';
 import { createBooking, saveRegistration } from '../src/modules/community-transport/service.js';
 import { changeBookingStatus } from '../src/modules/community-transport/status-changes.js';
@@ -108,12 +108,7 @@ async function seedReports(context: AppContext, userId: string, stops: Stop[]): 
 export async function seedTestLogins(context: AppContext): Promise<{ email: string; description: string }[]> {
   await upsertUser(context, NEW_LOGIN.email);
 
-  const existingUser = await context.database
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', REGISTERED_LOGIN.email)
-    .executeTakeFirst();
-  if (!existingUser) {
+  if (!(await findUserId(context.database, REGISTERED_LOGIN.email))) {
     const { stops, info } = context.regionStore.getRegion();
     const centralStops = stops
       .filter((stop) => stop.type === 'bus')

@@ -9,6 +9,9 @@ import { createLiveStore, type LiveStore } from './modules/live/live-store.js';
 import { createMailer, type Mailer } from './modules/mail/mailer.js';
 import { createRegionStore, type RegionStore } from './region/region-store.js';
 
+/** Below the app's request timeout, so that a silent database is reported as a 503. */
+const DATABASE_RESPONSE_TIMEOUT_MS = 8_000;
+
 /** Everything that routes, services and jobs depend on. */
 export interface AppContext {
   config: Config;
@@ -27,7 +30,7 @@ export async function createContext(
   clock: Clock = systemClock,
 ): Promise<{ context: AppContext; close: () => Promise<void> }> {
   const logger = createLogger(config.logLevel);
-  const { pool, database } = await connectDatabase(config.databaseUrl, logger);
+  const { pool, database } = await connectDatabase(config.databaseUrl, logger, DATABASE_RESPONSE_TIMEOUT_MS);
   const notifications = new NotificationListener(config.databaseUrl, logger);
 
   async function close(): Promise<void> {

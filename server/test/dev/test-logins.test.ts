@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { seedTestLogins } from '../../dev/test-logins.js';
-import { setUpAccountServer, signIn } from '../support/accounts.js';
+import { signIn } from '../support/accounts.js';
+import { setUpTestServer } from '../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 test('seeding twice gives the registered login one set of bookings and reports', async () => {
   await seedTestLogins(server.context);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { setUpAccountServer } from '../support/accounts.js';
+import { setUpTestServer } from '../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 test('an unknown path gets problem details', async () => {
   const response = await server.api.get('/missing');

@@ -2,17 +2,14 @@ import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import type { Route } from '../../src/http/route.js';
 import { apiRoutes } from '../../src/routes.js';
-import {
-  buildBookingRequest,
-  buildReportRequest,
-  REGISTRATION,
-  setUpAccountServer,
-  signInRegistered,
-  START_TIME,
-} from '../support/accounts.js';
+import { REGISTRATION, signInRegistered } from '../support/accounts.js';
+import { buildBookingRequest } from '../support/bookings.js';
+import { START_TIME } from '../support/clock.js';
 import { invalidValues } from '../support/invalid-values.js';
+import { buildReportRequest } from '../support/reports.js';
+import { setUpTestServer } from '../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 60 };
 
 /** Valid values by field name. Replacing one field at a time takes a request past validation of the others. */

@@ -2,9 +2,9 @@ import supertest from 'supertest';
 import { expect, test, vi } from 'vitest';
 import { createApp } from '../../src/app.js';
 import { createLogger } from '../../src/logger.js';
-import { setUpAccountServer } from '../support/accounts.js';
+import { setUpTestServer } from '../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 test('logs the route and status without the query or the token', async () => {
   const lines: string[] = [];

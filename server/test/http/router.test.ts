@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { REGISTRATION, setUpAccountServer, signIn } from '../support/accounts.js';
+import { REGISTRATION, signIn } from '../support/accounts.js';
+import { setUpTestServer } from '../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 test('null in an optional field is read as absent', async () => {
   const traveller = await signIn(server);

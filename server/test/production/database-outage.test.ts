@@ -1,10 +1,10 @@
 import { afterEach, expect, test } from 'vitest';
 import { runAsAdministrator } from '../../dev/database-administration.js';
 import { importRegion } from '../../src/region/import-region.js';
-import { setUpAccountServer } from '../support/accounts.js';
 import { REGION_INFO, writeRegionDirectory } from '../support/region-directory.js';
+import { setUpTestServer } from '../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 /** Ends every connection to the test database and refuses new ones. */
 function startOutage() {

@@ -3,11 +3,11 @@ import { request } from 'node:http';
 import { createInterface } from 'node:readline';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { replaceDatabaseName } from '../../dev/database-administration.js';
-import { setUpAccountServer } from '../support/accounts.js';
 import { createTestDatabase } from '../support/database.js';
 import { runProgram, spawnProgram } from '../support/process.js';
+import { setUpTestServer } from '../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 function buildEnvironment(databaseUrl = server.context.config.databaseUrl) {
   const { smtpUrl, mailFrom } = server.context.config;

@@ -1,9 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { importRegion } from '../../src/region/import-region.js';
-import { setUpAccountServer, signIn } from '../support/accounts.js';
+import { signIn } from '../support/accounts.js';
 import { REGION_INFO, writeRegionDirectory } from '../support/region-directory.js';
+import { setUpTestServer } from '../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 async function importRenamedRegion(name: string) {
   const directory = await writeRegionDirectory({ files: { 'region.json': JSON.stringify({ ...REGION_INFO, name }) } });

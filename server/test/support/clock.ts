@@ -1,4 +1,6 @@
-export function createTestClock(initialTime = '2027-01-12T08:00:00Z') {
+export const START_TIME = '2027-01-12T08:00:00Z';
+
+export function createTestClock(initialTime = START_TIME) {
   let currentTime = new Date(initialTime);
   return {
     now: () => currentTime,

@@ -1,5 +1,5 @@
 import { addOfficer, createOfficerSession } from '../../src/modules/admin/officers.js';
-import { createEmail } from './accounts.js';
+import { createEmail } from './mail.js';
 import type { TestServer } from './server.js';
 
 export async function signInOfficer(server: TestServer) {
@@ -15,4 +15,8 @@ export async function signInOfficer(server: TestServer) {
       .type('form')
       .send({ csrfToken, ...form });
   return { email, get, post };
+}
+
+export function buildOfficerChange<Status extends string>(status: Status, expectedVersion = 1, note?: string) {
+  return { status, expectedVersion, note, officerEmail: 'officer@council.example' };
 }

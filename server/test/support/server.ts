@@ -1,12 +1,14 @@
 import supertest from 'supertest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startMailCatcher } from '../../dev/mail-catcher.js';
 import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
 import { createContext } from '../../src/context.js';
 import { createApiKey } from '../../src/modules/api-keys/service.js';
 import { importRegion } from '../../src/region/import-region.js';
-import { createTestClock } from './clock.js';
+import { createTestClock, START_TIME } from './clock.js';
 import { createTestDatabase } from './database.js';
+import { writeRegionDirectory } from './region-directory.js';
 
 interface TestServerOptions {
   now?: string;
@@ -46,4 +48,15 @@ export async function startTestServer({ now, regionDirectory, environment }: Tes
 
   const apiKey = (await createApiKey(testDatabase.database, 'test'))!;
   return { ...(await startReplica()), clock, mailCatcher, apiKey, startReplica, close };
+}
+
+/** Registers hooks that run one server, with a small region, for the file. Each test starts at START_TIME. */
+export function setUpTestServer(environment?: Record<string, string>): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer({ regionDirectory: await writeRegionDirectory(), environment }));
+  });
+  beforeEach(() => server.clock.setTime(START_TIME));
+  afterAll(() => server.close());
+  return server;
 }

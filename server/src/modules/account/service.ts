@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/connection.js';
 import { verifyCode, type CodeRequest } from '../auth/one-time-codes.js';
-import { createDeletedUserError, runWithUserLock } from '../auth/users.js';
+import { createDeletedUserError, findUserId, runWithUserLock } from '../auth/users.js';
 import { anonymiseBookings } from '../community-transport/status-changes.js';
 import { anonymiseReports } from '../reports/moderation.js';
 import { redactPersonalDetails } from './redaction.js';
@@ -45,10 +45,6 @@ export async function deleteAccountByCode(
   request: Omit<CodeRequest, 'purpose'> & { code: string },
 ): Promise<void> {
   await verifyCode(context, { ...request, purpose: 'account-deletion' });
-  const user = await context.database
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', request.email)
-    .executeTakeFirst();
-  if (user) await deleteAccount(context, user.id);
+  const userId = await findUserId(context.database, request.email);
+  if (userId) await deleteAccount(context, userId);
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseInput } from '../../http/parse-input.js';
 import { createNotFoundError } from '../../http/problem.js';
 import { createQueryNumberSchema, createTextSchema } from '../../http/schemas.js';
-import type { OfficerStatusChange } from '../account/officer-status-change.js';
+import type { OfficerStatusChange } from '../status-changes/officer-status-change.js';
 import { getOfficerEmail } from './session-pages.js';
 
 export const MAX_NOTE_LENGTH = 500;

@@ -1,7 +1,6 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/connection.js';
 import { generateToken, hashToken } from '../../database/secrets.js';
-import type { Job } from '../../jobs.js';
 
 export const OFFICER_SESSION_LIFETIME_MS = 12 * 60 * 60 * 1000;
 
@@ -46,9 +45,3 @@ export async function findOfficerEmail({ database, clock }: AppContext, token: s
 export async function revokeOfficerSession(database: Database, token: string): Promise<void> {
   await database.deleteFrom('officerSessions').where('tokenHash', '=', hashToken(token)).execute();
 }
-
-export const deleteExpiredOfficerSessions: Job = {
-  name: 'delete-expired-officer-sessions',
-  intervalMs: 60 * 60 * 1000,
-  run: ({ database, clock }) => database.deleteFrom('officerSessions').where('expiresAt', '<=', clock.now()).execute(),
-};

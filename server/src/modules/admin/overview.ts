@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
-import { addDays } from '../../routing/transit/calendar.js';
+import { addDays, countDaysBetween } from '../../routing/transit/calendar.js';
 import { countUnansweredBookings } from './booking-queries.js';
 import { countReports } from './report-queries.js';
 
@@ -22,7 +22,7 @@ export async function getOverview({ database, clock, regionStore, liveStore }: A
     unansweredBookingCount: unansweredDays.reduce((total, { count }) => total + count, 0),
     importedAt: region.importedAt,
     timetableEndDate: region.timetableEndDate,
-    timetableDaysLeft: Math.round(DateTime.fromISO(region.timetableEndDate).diff(DateTime.fromISO(today), 'days').days),
+    timetableDaysLeft: countDaysBetween(today, region.timetableEndDate),
     liveSources: liveStore.listSources().map((source) => ({
       ...source,
       age: DateTime.fromJSDate(source.generatedAt).toRelative({ base, locale: 'en-GB' }),

@@ -29,7 +29,7 @@ function getEmailSubject({ purpose, email }: CodeRequest): string {
   return `${purpose}:${email}`;
 }
 
-/** Counts a request for a code. Call it instead of `sendCode` where a request is answered without sending one. */
+/** Counts a request for a code against its client and its address. Throws a 429 problem above either limit. */
 export async function countCodeRequest(context: AppContext, request: CodeRequest): Promise<void> {
   await consumeRateLimit(context, 'codesPerClient', getClientSubject(request.clientAddress));
   await consumeRateLimit(context, 'codesPerEmail', getEmailSubject(request));

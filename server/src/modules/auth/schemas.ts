@@ -11,7 +11,7 @@ export const emailSchema = z
   .describe('Case and surrounding spaces are ignored');
 
 /** Any short text is accepted, so that a malformed code is refused like a wrong one. */
-export const codeSchema = z.string().trim().max(32);
+const codeSchema = z.string().trim().max(32);
 
 export const codeRequestSchema = z.object({ email: emailSchema }).meta({ id: 'CodeRequest' });
 

@@ -13,6 +13,10 @@ export async function upsertUser({ database, clock }: AppContext, email: string)
   return user.id;
 }
 
+export async function findUserId(database: Database, email: string): Promise<string | undefined> {
+  return (await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
+}
+
 export function createDeletedUserError(): ProblemError {
   return new ProblemError(401, 'unauthenticated', "The session's account has been deleted");
 }

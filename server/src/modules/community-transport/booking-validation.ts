@@ -3,6 +3,7 @@ import { LOCAL_TIME_ZONE } from '../../clock.js';
 import { DOMAIN_RULES } from '../../domain-rules.js';
 import { computeDistanceM, containsCoordinate, type Boundary } from '../../geo/index.js';
 import { createRuleError } from '../../http/problem.js';
+import { countDaysBetween, getLocalDate } from '../../routing/transit/calendar.js';
 import type { BookingRequest } from './schemas.js';
 
 const { minDaysAhead, maxDaysAhead, cancellationTime } = DOMAIN_RULES.booking;
@@ -15,8 +16,7 @@ export function computeCancellationDeadline(date: string): Date {
 
 /** Throws a 422 problem for the first rule that `request` breaks. */
 export function validateBookingRequest(request: BookingRequest, boundary: Boundary, now: Date): void {
-  const today = DateTime.fromJSDate(now, { zone: LOCAL_TIME_ZONE }).startOf('day');
-  const daysAhead = DateTime.fromISO(request.date, { zone: LOCAL_TIME_ZONE }).diff(today, 'days').days;
+  const daysAhead = countDaysBetween(getLocalDate(now.getTime(), LOCAL_TIME_ZONE), request.date);
   if (daysAhead < minDaysAhead) {
     throw createRuleError('date', 'date_too_soon', `date ${request.date} must be at least ${minDaysAhead} day ahead`);
   }

@@ -2,8 +2,7 @@ import type { Database } from '../../database/connection.js';
 import { createNotFoundError } from '../../http/problem.js';
 import { computeCancellationDeadline } from './booking-validation.js';
 import type { BookingStatus } from './rules.js';
-import type { Booking } from './schemas.js';
-import type { BookingPlace } from './tables.js';
+import { type Booking, type BookingPlace } from './schemas.js';
 
 export function createBookingNotFoundError(bookingId: string) {
   return createNotFoundError(`No booking has id ${bookingId}`);

@@ -61,3 +61,4 @@ export const bookingListSchema = z.object({ bookings: z.array(bookingSchema) }).
 export type Registration = z.infer<typeof registrationSchema>;
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
 export type Booking = z.infer<typeof bookingSchema>;
+export type BookingPlace = z.infer<typeof placeSchema>;

@@ -1,13 +1,13 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/connection.js';
 import { ProblemError } from '../../http/problem.js';
+import { lockRecordOwner, runWithUserLock } from '../auth/users.js';
+import { queueMail } from '../mail/outbox.js';
 import {
   assertStatusChange,
   createTransitionError,
   type OfficerStatusChange,
-} from '../account/officer-status-change.js';
-import { lockRecordOwner, runWithUserLock } from '../auth/users.js';
-import { queueMail } from '../mail/outbox.js';
+} from '../status-changes/officer-status-change.js';
 import { renderBookingMail } from './booking-mail.js';
 import { createBookingNotFoundError, getBooking, saveBookingStatus } from './repository.js';
 import { OFFICER_BOOKING_TRANSITIONS, OPEN_BOOKING_STATUSES, type BookingStatus } from './rules.js';

@@ -1,11 +1,6 @@
-import type { Generated, Selectable } from 'kysely';
+import type { Generated } from 'kysely';
 import type { BookingStatus } from './rules.js';
-
-export interface BookingPlace {
-  label: string;
-  lat: number;
-  lon: number;
-}
+import type { BookingPlace } from './schemas.js';
 
 export interface CommunityTransportTables {
   profiles: {
@@ -41,5 +36,3 @@ export interface CommunityTransportTables {
     changedAt: Date;
   };
 }
-
-export type BookingRow = Selectable<CommunityTransportTables['bookings']>;

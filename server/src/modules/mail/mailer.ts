@@ -15,6 +15,9 @@ export interface Mailer {
   sendMail(message: MailMessage): Promise<void>;
 }
 
+/** `responseCode` is present when the SMTP server replied. */
+type SmtpError = Error & { code?: string; responseCode?: number };
+
 /** Below the app's request timeout, so that a silent SMTP server is reported as a 503. */
 const SMTP_TIMEOUT_MS = 8_000;
 
@@ -27,7 +30,10 @@ export function createMailer(options: { smtpUrl: string; mailFrom: string }): Ma
   });
   return {
     async sendMail(message) {
-      await transport.sendMail({ ...message, from: options.mailFrom });
+      await transport.sendMail({ ...message, from: options.mailFrom }).catch((error: SmtpError) => {
+        // The error is logged, and the SMTP server's reply can quote the recipient.
+        throw new Error(`SMTP delivery failed: ${error.code} ${error.responseCode ?? error.message}`);
+      });
     },
   };
 }

@@ -13,44 +13,47 @@ export async function queueMail(transaction: Database, userId: string, content: 
     .execute();
 }
 
-/** Sends the messages that are due, oldest first. Delivery is at least once. */
-export async function deliverQueuedMail(context: AppContext): Promise<void> {
-  let isDelivered = true;
-  while (isDelivered) {
-    isDelivered = await context.database.transaction().execute((transaction) => deliverNextMail(context, transaction));
+/** Sends the messages that are due, oldest first, until one fails. Delivery is at least once. */
+export async function deliverQueuedMail({ database, clock, mailer, logger }: AppContext): Promise<void> {
+  for (;;) {
+    const row = await claimNextMail(database, clock.now());
+    if (!row) return;
+
+    const { id, attemptCount, ...message } = row;
+    try {
+      await mailer.sendMail(message);
+    } catch (error) {
+      logger.warn({ err: error, messageId: id, attemptCount: attemptCount + 1 }, 'mail delivery failed');
+      return;
+    }
+    await database.deleteFrom('mailOutbox').where('id', '=', id).execute();
   }
 }
 
-/** Returns false if no message is due or the attempt failed. The row lock keeps other replicas off the message. */
-async function deliverNextMail({ clock, mailer, logger }: AppContext, transaction: Database): Promise<boolean> {
-  const now = clock.now();
-  const row = await transaction
-    .selectFrom('mailOutbox')
-    .innerJoin('users', 'users.id', 'mailOutbox.userId')
-    .select(['mailOutbox.id', 'attemptCount', 'users.email as to', 'subject', 'text', 'html'])
-    .where('nextAttemptAt', '<=', now)
-    .orderBy('mailOutbox.id')
-    .limit(1)
-    .forUpdate('mailOutbox')
-    .skipLocked()
-    .executeTakeFirst();
-  if (!row) return false;
+/**
+ * Schedules a message's retry before it is sent. That keeps other replicas off it without holding a lock, or a
+ * connection, for as long as the SMTP server takes.
+ */
+function claimNextMail(database: Database, now: Date) {
+  return database.transaction().execute(async (transaction) => {
+    const row = await transaction
+      .selectFrom('mailOutbox')
+      .innerJoin('users', 'users.id', 'mailOutbox.userId')
+      .select(['mailOutbox.id', 'attemptCount', 'users.email as to', 'subject', 'text', 'html'])
+      .where('nextAttemptAt', '<=', now)
+      .orderBy('mailOutbox.id')
+      .limit(1)
+      .forUpdate('mailOutbox')
+      .skipLocked()
+      .executeTakeFirst();
+    if (!row) return undefined;
 
-  const { id, attemptCount, ...message } = row;
-  try {
-    await mailer.sendMail(message);
-  } catch (error) {
-    // An SMTP error's message can quote the recipient, so only its code is logged.
-    const smtpErrorCode = error instanceof Error && 'code' in error ? error.code : undefined;
-    logger.warn({ messageId: id, attemptCount: attemptCount + 1, smtpErrorCode }, 'mail delivery failed');
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** row.attemptCount, MAX_RETRY_DELAY_MS);
     await transaction
       .updateTable('mailOutbox')
-      .set({ attemptCount: attemptCount + 1, nextAttemptAt: new Date(now.getTime() + delayMs) })
-      .where('id', '=', id)
+      .set({ attemptCount: row.attemptCount + 1, nextAttemptAt: new Date(now.getTime() + delayMs) })
+      .where('id', '=', row.id)
       .execute();
-    return false;
-  }
-  await transaction.deleteFrom('mailOutbox').where('id', '=', id).execute();
-  return true;
+    return row;
+  });
 }

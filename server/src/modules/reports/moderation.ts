@@ -1,8 +1,8 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/connection.js';
-import { assertStatusChange, type OfficerStatusChange } from '../account/officer-status-change.js';
 import { lockRecordOwner } from '../auth/users.js';
 import { queueMail } from '../mail/outbox.js';
+import { assertStatusChange, type OfficerStatusChange } from '../status-changes/officer-status-change.js';
 import { renderReportMail } from './report-mail.js';
 import { createReportNotFoundError } from './repository.js';
 import { REPORT_TRANSITIONS, type ReportStatus } from './rules.js';

@@ -1,8 +1,8 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { DateTime } from 'luxon';
 import { LOCAL_TIME_ZONE } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import { createNotFoundError } from '../../http/problem.js';
+import { getLocalDate } from '../../routing/transit/calendar.js';
 import { OPEN_REPORT_STATUSES } from './rules.js';
 import type { OpenReport, PhotoSize, Report } from './schemas.js';
 
@@ -69,7 +69,7 @@ export async function listOpenReports(database: Database, stopId: string): Promi
     .execute();
   return rows.map(({ createdAt, ...row }) => ({
     ...row,
-    reportedOn: DateTime.fromJSDate(createdAt, { zone: LOCAL_TIME_ZONE }).toFormat('yyyy-MM-dd'),
+    reportedOn: getLocalDate(createdAt.getTime(), LOCAL_TIME_ZONE),
   }));
 }
 

@@ -18,8 +18,10 @@ function formatStopName({ name, directionLabel }: Stop): string {
  * so that the traveller can correct a refused report. Afterwards it changes nothing.
  */
 export async function saveReport(context: AppContext, userId: string, request: ReportRequest): Promise<Report> {
-  await consumeRateLimit(context, 'reportsPerUser', userId);
   const { id = randomUUID(), stopId, category, description } = request;
+  // A phone repeats this request before every retry of the upload, so only a new report is counted.
+  const isNew = (await listReports(context.database, userId, id)).length === 0;
+  if (isNew) await consumeRateLimit(context, 'reportsPerUser', userId);
 
   return runWithUserLock(context.database, userId, async (transaction) => {
     const [existingReport] = await listReports(transaction, userId, id);

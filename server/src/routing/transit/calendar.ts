@@ -20,6 +20,10 @@ export function addDays(serviceDate: ServiceDate, dayCount: number): ServiceDate
   return new Date(Date.parse(serviceDate) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
+export function countDaysBetween(fromDate: ServiceDate, toDate: ServiceDate): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / MS_PER_DAY;
+}
+
 /** Returns 0 for Monday to 6 for Sunday. */
 export function getWeekdayIndex(serviceDate: ServiceDate): number {
   return (new Date(serviceDate).getUTCDay() + 6) % 7;

@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { apiRoutes } from '../../../src/routes.js';
-import {
-  buildBookingRequest,
-  buildReportRequest,
-  createImage,
-  postBooking,
-  REGISTRATION,
-  setUpAccountServer,
-  signInRegistered,
-  submitReport,
-  uploadPhotos,
-  type Traveller,
-} from '../../support/accounts.js';
+import { REGISTRATION, signInRegistered, type Traveller } from '../../support/accounts.js';
+import { buildBookingRequest, postBooking } from '../../support/bookings.js';
+import { buildReportRequest, createImage, submitReport, uploadPhotos } from '../../support/reports.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 const privateRoutes = apiRoutes.filter((route) => route.access === 'traveller');
 
 test('every route of accounts, bookings and reports is private', () => {

@@ -3,20 +3,15 @@ import { deleteAccountByCode } from '../../../src/modules/account/service.js';
 import { sendCode } from '../../../src/modules/auth/one-time-codes.js';
 import { changeBookingStatus } from '../../../src/modules/community-transport/status-changes.js';
 import { changeReportStatus } from '../../../src/modules/reports/moderation.js';
-import {
-  buildBookingRequest,
-  buildOfficerChange,
-  postBooking,
-  readLatestCode,
-  REGISTRATION,
-  setUpAccountServer,
-  signIn,
-  signInRegistered,
-  submitReport,
-} from '../../support/accounts.js';
+import { REGISTRATION, signIn, signInRegistered } from '../../support/accounts.js';
+import { buildBookingRequest, postBooking } from '../../support/bookings.js';
 import { findTablesContaining } from '../../support/database-search.js';
+import { readLatestCode } from '../../support/mail.js';
+import { buildOfficerChange } from '../../support/officer.js';
+import { submitReport } from '../../support/reports.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 async function getBookingRow(id: string) {
   return server.context.database.selectFrom('bookings').selectAll().where('id', '=', id).executeTakeFirstOrThrow();

@@ -1,9 +1,11 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, test } from 'vitest';
-import { postBooking, REGISTRATION, setUpAccountServer, signInRegistered } from '../../support/accounts.js';
+import { REGISTRATION, signInRegistered } from '../../support/accounts.js';
+import { postBooking } from '../../support/bookings.js';
 import { signInOfficer } from '../../support/officer.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 let officer: Awaited<ReturnType<typeof signInOfficer>>;
 
 beforeEach(async () => {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { setUpAccountServer } from '../../support/accounts.js';
 import { invalidValues } from '../../support/invalid-values.js';
 import { signInOfficer } from '../../support/officer.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 const id = randomUUID();
 const statusForm = { status: 'acknowledged', expectedVersion: '1', note: '' };
 

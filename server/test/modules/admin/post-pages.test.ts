@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
-import { setUpAccountServer } from '../../support/accounts.js';
 import { signInOfficer } from '../../support/officer.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 let officer: Awaited<ReturnType<typeof signInOfficer>>;
 
 beforeEach(async () => {

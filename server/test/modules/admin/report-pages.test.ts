@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import {
-  buildReportRequest,
-  setUpAccountServer,
-  signIn,
-  submitReport,
-  type Traveller,
-} from '../../support/accounts.js';
+import { signIn, type Traveller } from '../../support/accounts.js';
 import { signInOfficer } from '../../support/officer.js';
+import { buildReportRequest, submitReport } from '../../support/reports.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 let officer: Awaited<ReturnType<typeof signInOfficer>>;
 let traveller: Traveller;
 

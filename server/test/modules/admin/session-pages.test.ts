@@ -1,9 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { addOfficer, deleteExpiredOfficerSessions, removeOfficer } from '../../../src/modules/admin/officers.js';
-import { createEmail, readLatestCode, setUpAccountServer, signIn } from '../../support/accounts.js';
+import { deleteExpiredOfficerSessions } from '../../../src/modules/admin/jobs.js';
+import { addOfficer, removeOfficer } from '../../../src/modules/admin/officers.js';
+import { signIn } from '../../support/accounts.js';
+import { createEmail, readLatestCode } from '../../support/mail.js';
 import { signInOfficer } from '../../support/officer.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 const REDIRECT_TO_SIGN_IN = { status: 303, headers: { location: '/admin/sign-in' } };
 
 const postForm = (path: string, form: object) => server.api.post(path).type('form').send(form);
@@ -108,7 +111,7 @@ describe('a session', () => {
     server.clock.advanceMinutes(12 * 60);
     const currentOfficer = await signInOfficer(server);
 
-    await deleteExpiredOfficerSessions.run(server.context);
+    await deleteExpiredOfficerSessions(server.context);
 
     expect(await server.context.database.selectFrom('officerSessions').select('email').execute()).toEqual([
       { email: currentOfficer.email },

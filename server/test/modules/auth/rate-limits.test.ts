@@ -2,9 +2,10 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { deleteExpiredRateLimits } from '../../../src/modules/auth/jobs.js';
 import { countCodeRequest, sendCode } from '../../../src/modules/auth/one-time-codes.js';
 import { consumeRateLimit, getClientSubject, RATE_LIMITS } from '../../../src/modules/auth/rate-limits.js';
-import { createEmail, createMailerFailure, readLatestCode, setUpAccountServer } from '../../support/accounts.js';
+import { createEmail, createMailerFailure, readLatestCode } from '../../support/mail.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 afterEach(async () => {
   vi.useRealTimers();

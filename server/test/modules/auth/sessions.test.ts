@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { deleteExpiredCredentials } from '../../../src/modules/auth/jobs.js';
-import { createEmail, setUpAccountServer, signIn } from '../../support/accounts.js';
+import { signIn } from '../../support/accounts.js';
 import { findTablesContaining } from '../../support/database-search.js';
+import { createEmail } from '../../support/mail.js';
+import { setUpTestServer } from '../../support/server.js';
 
 const DAY_MINUTES = 24 * 60;
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 test('a token is not stored', async () => {
   const { token } = await signIn(server);

@@ -1,8 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { sendCode } from '../../../src/modules/auth/one-time-codes.js';
-import { createEmail, listMail, readLatestCode, setUpAccountServer, signIn } from '../../support/accounts.js';
+import { signIn } from '../../support/accounts.js';
+import { createEmail, listMail, readLatestCode } from '../../support/mail.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 async function requestCode(email = createEmail()) {
   await server.api.post('/auth/code').send({ email }).expect(204);

@@ -1,13 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import {
-  buildBookingRequest,
-  postBooking,
-  setUpAccountServer,
-  signIn,
-  signInRegistered,
-} from '../../support/accounts.js';
+import { signIn, signInRegistered } from '../../support/accounts.js';
+import { buildBookingRequest, postBooking } from '../../support/bookings.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 async function requestBooking(overrides: object) {
   const traveller = await signInRegistered(server);

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { REGISTRATION, setUpAccountServer, signIn, signInRegistered } from '../../support/accounts.js';
+import { REGISTRATION, signIn, signInRegistered } from '../../support/accounts.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 async function register(overrides: object) {
   return (await (await signIn(server)).post('/ct/register', { ...REGISTRATION, ...overrides })).body;

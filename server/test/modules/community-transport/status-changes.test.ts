@@ -2,16 +2,14 @@ import { describe, expect, test } from 'vitest';
 import { BOOKING_STATUSES, type BookingStatus } from '../../../src/modules/community-transport/rules.js';
 import { changeBookingStatus } from '../../../src/modules/community-transport/status-changes.js';
 import { deliverQueuedMail } from '../../../src/modules/mail/outbox.js';
-import {
-  buildOfficerChange,
-  listMail,
-  postBooking,
-  setUpAccountServer,
-  signInRegistered,
-  START_TIME,
-} from '../../support/accounts.js';
+import { signInRegistered } from '../../support/accounts.js';
+import { postBooking } from '../../support/bookings.js';
+import { START_TIME } from '../../support/clock.js';
+import { listMail } from '../../support/mail.js';
+import { buildOfficerChange } from '../../support/officer.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 async function createBooking(status: BookingStatus = 'requested', overrides = {}) {
   const traveller = await signInRegistered(server);

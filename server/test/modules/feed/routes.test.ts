@@ -1,7 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
-import { setUpAccountServer, signIn } from '../../support/accounts.js';
+import { signIn } from '../../support/accounts.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 beforeEach(() => server.context.database.deleteFrom('feedPosts').execute());
 
 const postToFeed = (post: object) =>

@@ -1,9 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 import { deliverQueuedMail, queueMail } from '../../../src/modules/mail/outbox.js';
 import { renderMail } from '../../../src/modules/mail/render-mail.js';
-import { createMailerFailure, listMail, setUpAccountServer, signIn } from '../../support/accounts.js';
+import { signIn } from '../../support/accounts.js';
+import { createMailerFailure, listMail } from '../../support/mail.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 
 beforeEach(async () => {
   await server.context.database.deleteFrom('mailOutbox').execute();

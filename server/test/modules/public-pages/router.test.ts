@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
-import { readLatestCode, setUpAccountServer, signIn } from '../../support/accounts.js';
+import { signIn } from '../../support/accounts.js';
+import { readLatestCode } from '../../support/mail.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 const postForm = (path: string, form: object) => server.api.post(path).type('form').send(form);
 
 test.each(['/privacy', '/accessibility'])('%s names the council', async (path) => {

@@ -5,17 +5,13 @@ import {
   removeReportDescription,
   removeReportPhoto,
 } from '../../../src/modules/reports/moderation.js';
-import {
-  buildOfficerChange,
-  buildReportRequest,
-  listMail,
-  setUpAccountServer,
-  signIn,
-  submitReport,
-  type Traveller,
-} from '../../support/accounts.js';
+import { signIn, type Traveller } from '../../support/accounts.js';
+import { listMail } from '../../support/mail.js';
+import { buildOfficerChange } from '../../support/officer.js';
+import { buildReportRequest, submitReport } from '../../support/reports.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 let traveller: Traveller;
 let report: Awaited<ReturnType<typeof submitReport>>;
 

@@ -1,16 +1,11 @@
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { DOMAIN_RULES } from '../../../src/domain-rules.js';
-import {
-  buildReportRequest,
-  createImage,
-  setUpAccountServer,
-  signIn,
-  uploadPhotos,
-  type Traveller,
-} from '../../support/accounts.js';
+import { signIn, type Traveller } from '../../support/accounts.js';
+import { buildReportRequest, createImage, uploadPhotos } from '../../support/reports.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 const photo = await createImage().jpeg().toBuffer();
 let traveller: Traveller;
 let reportId: string;

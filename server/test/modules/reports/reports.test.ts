@@ -1,16 +1,13 @@
 import { beforeEach, expect, test, vi } from 'vitest';
+import { consumeRateLimit, RATE_LIMITS } from '../../../src/modules/auth/rate-limits.js';
 import { deleteReportsWithoutPhotos } from '../../../src/modules/reports/jobs.js';
 import { changeReportStatus } from '../../../src/modules/reports/moderation.js';
-import {
-  buildOfficerChange,
-  buildReportRequest,
-  setUpAccountServer,
-  signIn,
-  submitReport,
-  type Traveller,
-} from '../../support/accounts.js';
+import { signIn, type Traveller } from '../../support/accounts.js';
+import { buildOfficerChange } from '../../support/officer.js';
+import { buildReportRequest, submitReport } from '../../support/reports.js';
+import { setUpTestServer } from '../../support/server.js';
 
-const server = setUpAccountServer();
+const server = setUpTestServer();
 let traveller: Traveller;
 
 beforeEach(async () => {
@@ -62,6 +59,23 @@ test.each(['stopId', 'category'])('an unknown %s is refused', async (field) => {
   const { body } = await traveller.post('/reports', buildReportRequest(server, { [field]: 'unknown' }));
 
   expect(body).toMatchObject({ status: 422, errors: [{ field }] });
+});
+
+test('a category can be given by its label', async () => {
+  const { body } = await traveller.post('/reports', buildReportRequest(server, { category: 'Timetable case' }));
+
+  expect(body.category).toBe('timetableCase');
+});
+
+test('the daily limit refuses a new report but not a repeated one', async () => {
+  const request = buildReportRequest(server);
+  await traveller.post('/reports', request);
+  for (let count = 1; count < RATE_LIMITS.reportsPerUser.points; count++) {
+    await consumeRateLimit(server.context, 'reportsPerUser', traveller.userId);
+  }
+
+  await traveller.post('/reports', buildReportRequest(server)).expect(429);
+  await traveller.post('/reports', request).expect(201);
 });
 
 test('concurrent copies of a request make one report', async () => {
