@@ -35,7 +35,7 @@ export function ContactRow({ contact: { name, phone, email, hours } }: { contact
             icon="call-outline"
             label={`Call ${name}`}
             variant="filled"
-            onPress={() => openOrExplain(buildPhoneUrl(phone), `This device can't make calls. Dial ${phone}.`)}
+            onPress={() => openOrExplain(buildPhoneUrl(phone), `The call didn't start. The number is ${phone}.`)}
           />
         ) : null}
       </View>
