@@ -33,6 +33,7 @@ import { OpenReportsNotice } from './OpenReportsNotice';
 import { PhotoField } from './PhotoField';
 import { createReportDefaults, reportFormSchema } from './report-form';
 import { StopField } from './StopField';
+import { useFormRecovery } from './useFormRecovery';
 
 const TITLE = 'Report damage';
 const CATEGORY_OPTIONS = categorySchema.options.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
@@ -61,7 +62,7 @@ function ReportForm({ stopId, editedReport }: { stopId?: string; editedReport?: 
   const stopsQuery = useStops();
   const [reportId] = useState(() => editedReport?.id ?? uuid.v4());
 
-  const { control, handleSubmit, formState, resetField, setError } = useForm({
+  const { control, handleSubmit, formState, getValues, reset, resetField, setError } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: createReportDefaults(stopId, editedReport, files),
   });
@@ -73,6 +74,7 @@ function ReportForm({ stopId, editedReport }: { stopId?: string; editedReport?: 
   // A suggestion becomes the default value, so that it does not count as unsaved input.
   const suggestStop = useCallback((defaultValue: string) => resetField('stopId', { defaultValue }), [resetField]);
   useDiscardConfirmation(formState.isDirty);
+  useFormRecovery({ isEnabled: !editedReport, stopId, getValues, reset });
 
   // Every report goes through the queue, online or not, so there is one way of sending and nothing is lost.
   const saving = useMutation({

@@ -7,6 +7,7 @@ import { defineStoredValue } from '@/shared/storage/stored-value';
 import { getStoredValueQuery } from '@/shared/storage/useStoredValue';
 
 import { categorySchema } from '../report-categories';
+import { getInterruptedForm } from './interrupted-form';
 
 const queuedReportSchema = z.object({
   id: z.string(),
@@ -96,6 +97,7 @@ export class ReportQueue {
   async eraseReports(): Promise<void> {
     for (const report of (await this.storage.read()) ?? []) await this.removeReport(report);
     await this.storage.remove();
+    await getInterruptedForm(this.userId).remove();
   }
 
   private async updateReports(transform: (reports: QueuedReport[]) => QueuedReport[]): Promise<void> {
