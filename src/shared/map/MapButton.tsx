@@ -20,10 +20,13 @@ export function MapButton({ isBusy, ...buttonProps }: MapButtonProps) {
   if (!isBusy) return <IconButton {...buttonProps} variant="floating" />;
   return (
     <View
+      accessible
+      role="progressbar"
+      aria-label={buttonProps.label}
       className="h-11 w-11 items-center justify-center rounded-full bg-surface"
       style={{ boxShadow: SHADOWS.floating }}
     >
-      <ActivityIndicator aria-label={buttonProps.label} color={colors.accent} />
+      <ActivityIndicator aria-hidden color={colors.accent} />
     </View>
   );
 }
