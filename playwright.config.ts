@@ -1,11 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
+import { CLOCK_OFFSET_MS } from './e2e/support/clock';
 import { API_URL, findChromium, PREVIEW_URL } from './e2e/support/environment';
 
 const apiServer = {
   command: 'node --import tsx dev/main.ts --temporary-database',
   cwd: 'server',
-  env: { PORT: new URL(API_URL).port, REGION_DIRECTORY: '' },
+  env: { PORT: new URL(API_URL).port, REGION_DIRECTORY: '', CLOCK_OFFSET_MS: String(CLOCK_OFFSET_MS) },
   url: `${API_URL}/health/ready`,
   timeout: 300_000,
   // The server drops its database on SIGTERM.

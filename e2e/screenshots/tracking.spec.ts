@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Schema } from '@/shared/api/types';
 
 import { captureScreen } from '../support/capture-screen';
+import { getNowMs } from '../support/clock';
 import { test } from '../support/fixtures';
 import { waitForMap } from '../support/map';
 import { moveToPoint, startBusJourney, startCycleJourney } from '../support/tracking';
@@ -31,7 +32,7 @@ function delayTrip(trip: Schema<'TripDetail'>): Schema<'TripDetail'> {
   return { ...trip, stops };
 }
 
-test.beforeEach(({ page }) => page.clock.install());
+test.beforeEach(({ page }) => page.clock.install({ time: getNowMs() }));
 
 test('by bus', async ({ app, page }) => {
   await changeTrips(page, delayTrip);

@@ -6,6 +6,7 @@ import type { Schema } from '@/shared/api/types';
 import { addDays, getLondonDate } from '@/shared/time/london-time';
 
 import type { DeviceSettings } from '../../dev/preview/device-settings';
+import { getNowMs } from './clock';
 import { API_URL, INBOX_URL } from './environment';
 import type { AppDriver } from './fixtures';
 
@@ -24,7 +25,7 @@ export function createEmail() {
 }
 
 export function getDateAhead(dayCount: number) {
-  return addDays(getLondonDate(Date.now()), dayCount);
+  return addDays(getLondonDate(getNowMs()), dayCount);
 }
 
 export async function listMail(page: Page, email: string): Promise<{ subject: string; html: string }[]> {

@@ -3,6 +3,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { getNowMs } from './clock';
 import { waitForMap } from './map';
 
 const STANDARD_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
@@ -22,9 +23,19 @@ const SELECTED_VARIANT_NAMES = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Ob
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MAX_SETTLE_ATTEMPTS = 8;
 
-async function applyVariant(page: Page, { colorScheme, viewport, insets, hasLargeText }: Variant) {
+async function setSafeAreaInsets(page: Page, insets: Variant['insets']) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** Gives the page the phone's safe areas and the server's time, before the app loads. */
+export async function prepareCapture(page: Page) {
+  await setSafeAreaInsets(page, STANDARD_PHONE.insets);
+  await page.clock.setSystemTime(getNowMs());
+}
+
+async function applyVariant(page: Page, { colorScheme, viewport, insets, hasLargeText }: Variant) {
+  await setSafeAreaInsets(page, insets);
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await page.evaluate((changes) => window.updateDeviceSettings(changes), { hasLargeText });

@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { DEVICE_SETTINGS_KEY, type DeviceSettings } from '../../dev/preview/device-settings';
+import { prepareCapture } from './capture-screen';
 import { API_URL } from './environment';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
@@ -31,7 +32,8 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 
 export const test = base.extend<{ app: AppDriver }>({
   /** Fails the test on any request to an outside host, console error or uncaught exception. */
-  page: async ({ page }, use) => {
+  page: async ({ page }, use, { project }) => {
+    if (project.name === 'screenshots') await prepareCapture(page);
     const violations: string[] = [];
     await page.route(
       (url) => url.protocol.startsWith('http') && !LOOPBACK_HOSTS.includes(url.hostname),

@@ -1,13 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import { addDays, getLondonDate, getLondonEpochMs, getWeekdayIndex } from '@/shared/time/london-time';
-
+import { getNextTuesdayMorningMs } from './clock';
 import type { AppDriver } from './fixtures';
 
 /** Sets the phone's clock to 08:42 on the next Tuesday, so that timetable screens do not depend on the hour. */
 export async function setClockToNextTuesday(page: Page) {
-  const today = getLondonDate(Date.now());
-  await page.clock.install({ time: getLondonEpochMs(addDays(today, 8 - getWeekdayIndex(today)), '08:42') });
+  await page.clock.install({ time: getNextTuesdayMorningMs() });
 }
 
 export async function searchTimetables(app: AppDriver, page: Page, text: string) {

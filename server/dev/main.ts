@@ -27,6 +27,9 @@ const { values: options } = parseArgs({
   },
 });
 
+/** Moves the server's clock ahead, so that screenshots show a weekday morning at any hour. */
+const CLOCK_OFFSET_MS = Number(process.env.CLOCK_OFFSET_MS ?? 0);
+
 /** Run in reverse order when the server stops or fails to start. */
 const cleanupTasks: (() => unknown)[] = [];
 
@@ -57,6 +60,7 @@ async function startDevelopmentServer(): Promise<void> {
       SMTP_URL: mailCatcher.smtpUrl,
       MAIL_FROM: 'Hereabouts <travel@council.example>',
     }),
+    { now: () => new Date(Date.now() + CLOCK_OFFSET_MS) },
   );
   cleanupTasks.push(close);
   const testLogins = await seedTestLogins(context);
