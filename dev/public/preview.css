@@ -39,6 +39,21 @@ html.large-text .text-title {
   line-height: 48px;
 }
 
+html.large-text .text-compact-title {
+  font-size: 33px;
+  line-height: 39px;
+}
+
+html.large-text .text-subtitle {
+  font-size: 28px;
+  line-height: 36px;
+}
+
+html.large-text .text-caption {
+  font-size: 13px;
+  line-height: 18px;
+}
+
 html.large-text .text-display {
   font-size: 48px;
   line-height: 57px;

@@ -12,6 +12,8 @@ import { useNow } from '@/shared/time/useNow';
 import {
   Banner,
   Button,
+  Card,
+  ListRow,
   playSuccessHaptic,
   Screen,
   ScreenHeader,
@@ -43,7 +45,7 @@ export function NewBookingScreen({ route }: ScreenProps<'NewBooking'>) {
       <ProfileView screenTitle={TITLE}>
         {(profile) =>
           profile.ctRegistered ? (
-            <BookingForm templateBookingId={route.params?.templateBookingId} />
+            <BookingForm templateBookingId={route.params?.templateBookingId} mobilityNeeds={profile.mobilityNeeds} />
           ) : (
             <RegistrationRedirect />
           )
@@ -76,7 +78,12 @@ function CancellationNotice({ date, nowMs }: { date: string; nowMs: number }) {
   );
 }
 
-function BookingForm({ templateBookingId }: { templateBookingId: string | undefined }) {
+interface BookingFormProps {
+  templateBookingId: string | undefined;
+  mobilityNeeds: string | undefined;
+}
+
+function BookingForm({ templateBookingId, mobilityNeeds }: BookingFormProps) {
   const navigation = useAppNavigation();
   const requireSession = useRequireSession();
   const nowMs = useNow();
@@ -119,6 +126,14 @@ function BookingForm({ templateBookingId }: { templateBookingId: string | undefi
       }
     >
       <BookingFields control={control} nowMs={nowMs} />
+      <Card padding="rows" className="mt-1">
+        <ListRow
+          icon="accessibility-outline"
+          title="Mobility needs"
+          subtitle={mobilityNeeds || 'Tell us if you need any help'}
+          onPress={() => navigation.navigate('Register')}
+        />
+      </Card>
     </Screen>
   );
 }

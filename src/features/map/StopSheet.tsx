@@ -55,13 +55,13 @@ export function StopSheet({ stop, ...sheetProps }: StopSheetProps) {
           <Button
             label="Plan from here"
             variant={stop.type === 'bus' ? 'primary' : 'secondary'}
-            className="grow basis-36"
+            className="grow"
             onPress={() => openTab(navigation, 'Plan', { from: point })}
           />
           <Button
             label="Plan to here"
             variant={stop.type === 'bus' ? 'secondary' : 'primary'}
-            className="grow basis-36"
+            className="grow"
             onPress={() => openTab(navigation, 'Plan', { to: point })}
           />
         </View>
@@ -71,7 +71,7 @@ export function StopSheet({ stop, ...sheetProps }: StopSheetProps) {
               label="Timetable"
               icon="time-outline"
               variant="quiet"
-              className="grow basis-32"
+              className="grow"
               onPress={() => navigation.navigate('StopTimetable', stopParams)}
             />
           )}
@@ -80,7 +80,7 @@ export function StopSheet({ stop, ...sheetProps }: StopSheetProps) {
               label="Report damage"
               icon="construct-outline"
               variant="quiet"
-              className="grow basis-32"
+              className="grow"
               onPress={() => navigation.navigate('ReportDamage', stopParams)}
             />
           )}

@@ -11,7 +11,7 @@ export function MoreScreen() {
 
   return (
     <Screen>
-      <TabHeader title="More" subtitle="News, help and your own things." />
+      <TabHeader title="More" subtitle="Your account, travel news and help." />
       <LatestPostCard onPress={() => navigation.navigate('Feed')} />
       <Card padding="rows">
         <DividedList>

@@ -69,8 +69,8 @@ export function NearbyScreen() {
         <Chip
           icon="time-outline"
           trailingIcon="chevron-down"
-          label={timeText ?? 'Leave now'}
-          accessibilityLabel={`${timeText ?? 'Leave now'}, change time`}
+          label={timeText ?? 'Now'}
+          accessibilityLabel={`${timeText ?? 'Now'}, change time`}
           isSelected={timeText !== undefined}
           onPress={() => setIsChoosingTime(true)}
         />

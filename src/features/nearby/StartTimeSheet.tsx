@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import { addDays, getLondonDate, getLondonEpochMs, getLondonTime, MINUTE_MS } from '@/shared/time/london-time';
 import { useNow } from '@/shared/time/useNow';
-import { Button, DateField, Sheet, TimeField } from '@/shared/ui';
+import { Button, DateTimeFields, FieldError, Sheet } from '@/shared/ui';
 
 interface StartTimeSheetProps {
   /** Undefined means now. */
@@ -21,22 +22,21 @@ export function StartTimeSheet({ startMs, onChoose, onClose }: StartTimeSheetPro
   const isPast = chosenMs < nowMs - MINUTE_MS;
 
   return (
-    <Sheet isOpen title="Departures from" onClose={onClose}>
-      <DateField
-        label="Date"
-        value={date}
-        minDate={today}
-        maxDate={addDays(today, DOMAIN_RULES.journey.maxFutureDays)}
-        onChange={setDate}
+    <Sheet isOpen title="Departures from when?" onClose={onClose}>
+      <DateTimeFields
+        date={{
+          value: date,
+          onChange: setDate,
+          minDate: today,
+          maxDate: addDays(today, DOMAIN_RULES.journey.maxFutureDays),
+        }}
+        time={{ value: time, onChange: setTime }}
       />
-      <TimeField
-        label="Time"
-        value={time}
-        error={isPast ? 'That time has passed. Choose a later one.' : undefined}
-        onChange={setTime}
-      />
-      <Button label="Show departures" isDisabled={isPast} onPress={() => onChoose(chosenMs)} />
-      <Button variant="quiet" label="Leave now" onPress={() => onChoose(undefined)} />
+      {isPast && <FieldError message="That time has passed. Choose a later one." />}
+      <View className="mt-2 flex-row flex-wrap gap-2">
+        <Button variant="secondary" label="Now" className="grow" onPress={() => onChoose(undefined)} />
+        <Button label="Show departures" className="grow" isDisabled={isPast} onPress={() => onChoose(chosenMs)} />
+      </View>
     </Sheet>
   );
 }

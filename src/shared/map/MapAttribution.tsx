@@ -14,13 +14,7 @@ export function MapAttribution({ attributions, isInteractive }: MapAttributionPr
   const credits = (
     <View className="gap-1 rounded-badge bg-background/90 px-1.5">
       {attributions.slice(0, isExpanded ? undefined : 1).map((attribution) => (
-        <Text
-          key={attribution}
-          variant="caption"
-          maxFontSizeMultiplier={1.3}
-          numberOfLines={isExpanded ? undefined : 1}
-          className="text-right"
-        >
+        <Text key={attribution} variant="caption" numberOfLines={isExpanded ? undefined : 1} className="text-right">
           {attribution}
         </Text>
       ))}

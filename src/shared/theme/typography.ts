@@ -12,6 +12,7 @@ export const FONT_FAMILIES = {
 export const TEXT_SIZES = {
   'tab-title': [40, 44],
   title: [28, 32],
+  'compact-title': [22, 26],
   subtitle: [19, 24],
   display: [32, 38],
   figure: [22, 28],

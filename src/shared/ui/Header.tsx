@@ -33,6 +33,9 @@ function BackButton({ variant }: { variant?: 'floating' }) {
   return <IconButton icon="chevron-back" label="Back" variant={variant} onPress={() => navigation.goBack()} />;
 }
 
+/** About as many characters as fit on one line at the full size. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 22;
+
 /** The fixed header of a pushed screen. Pass it as Screen's `header`. */
 export function ScreenHeader({ title, subtitle, trailing }: HeaderProps) {
   return (
@@ -40,7 +43,12 @@ export function ScreenHeader({ title, subtitle, trailing }: HeaderProps) {
       <BackButton />
       <View className="flex-1">
         {/* The padding keeps descenders from being clipped. */}
-        <Text variant="title" role="heading" numberOfLines={2} className="-mb-1 pb-1">
+        <Text
+          variant={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'compactTitle' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          className="-mb-1 pb-1"
+        >
           {title}
         </Text>
         {subtitle ? (

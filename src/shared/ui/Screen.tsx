@@ -1,9 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { joinClassNames } from './class-names';
 import { useRefreshControl } from './useRefreshControl';
+
+const CONTENT_BOTTOM_PADDING = 24;
 
 /** The bottom safe-area inset, or 0 when the tab bar is below the screen and already covers it. */
 export function useBottomInset(): number {
@@ -27,6 +30,9 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, scrollR
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const { refreshControl } = useRefreshControl(onRefresh);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
 
   return (
     <View
@@ -40,13 +46,31 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, scrollR
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {isScrollable ? (
-          <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
-            <View className="gap-3 px-5 pb-6 pt-1">{children}</View>
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
+          >
+            <View className="gap-3 px-5 pt-1" style={{ paddingBottom: CONTENT_BOTTOM_PADDING }}>
+              {children}
+            </View>
           </ScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer ? <View className="gap-2 px-5 py-3">{footer}</View> : null}
+        {footer ? (
+          <View
+            className={joinClassNames(
+              'gap-2 border-t px-5 py-3',
+              isOverflowing ? 'border-outline-variant' : 'border-transparent',
+            )}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

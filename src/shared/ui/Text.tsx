@@ -14,14 +14,16 @@ interface VariantStyle {
 const VARIANTS = {
   tabTitle: { className: 'font-serif text-tab-title', maxScale: 1.4 },
   title: { className: 'font-serif text-title', maxScale: 1.5 },
-  subtitle: { className: 'font-serif-italic text-subtitle', color: 'foreground-secondary' },
+  compactTitle: { className: 'font-serif text-compact-title', maxScale: 1.5 },
+  subtitle: { className: 'font-serif-italic text-subtitle', color: 'foreground-secondary', maxScale: 1.5 },
   display: { className: 'font-sans-medium text-display', maxScale: 1.5 },
   figure: { className: 'font-sans-medium text-figure', maxScale: 1.7 },
   strong: { className: 'font-sans-medium text-body' },
   body: { className: 'font-sans text-body' },
   supporting: { className: 'font-sans text-supporting', color: 'foreground-secondary' },
   supportingStrong: { className: 'font-sans-medium text-supporting' },
-  caption: { className: 'font-sans text-caption', color: 'foreground-secondary' },
+  // For text that has no room to grow: the map's credit, and labels that repeat what larger text says.
+  caption: { className: 'font-sans text-caption', color: 'foreground-secondary', maxScale: 1.1 },
   badge: { className: 'font-sans-semibold text-body' },
   label: { className: 'font-mono text-label uppercase tracking-[1.2px]', color: 'foreground-secondary' },
   mono: { className: 'font-mono text-mono' },

@@ -2,6 +2,7 @@ export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './DateTimeFields';
 export * from './Field';
 export * from './Header';
 export * from './Icon';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import { addDays, getLondonDate, getLondonEpochMs, getLondonTime, MINUTE_MS } from '@/shared/time/london-time';
 import { useNow } from '@/shared/time/useNow';
-import { Button, DateField, FieldError, SegmentedControl, Sheet, TimeField } from '@/shared/ui';
+import { Button, DateTimeFields, FieldError, SegmentedControl, Sheet } from '@/shared/ui';
 
 import { findTimeError, type JourneyTime } from './plan-request';
 
@@ -40,20 +40,15 @@ export function TimeSheet({ value, onChange, onClose }: TimeSheetProps) {
   return (
     <Sheet isOpen onClose={onClose} title="When are you travelling?">
       <SegmentedControl label="Depart or arrive" options={WHEN_TYPES} value={whenType} onChange={setWhenType} />
-      <View className="flex-row flex-wrap gap-3">
-        <View className="min-w-[9.5rem] flex-1">
-          <DateField
-            label="Date"
-            value={date}
-            onChange={setDate}
-            minDate={getLondonDate(nowMs - maxPastMinutes * MINUTE_MS)}
-            maxDate={addDays(getLondonDate(nowMs), maxFutureDays)}
-          />
-        </View>
-        <View className="min-w-[7rem] flex-1">
-          <TimeField label="Time" value={time} onChange={setTime} />
-        </View>
-      </View>
+      <DateTimeFields
+        date={{
+          value: date,
+          onChange: setDate,
+          minDate: getLondonDate(nowMs - maxPastMinutes * MINUTE_MS),
+          maxDate: addDays(getLondonDate(nowMs), maxFutureDays),
+        }}
+        time={{ value: time, onChange: setTime }}
+      />
       {error ? <FieldError message={error} /> : null}
       <View className="mt-2 flex-row flex-wrap gap-2">
         <Button variant="secondary" label="Leave now" className="grow" onPress={() => commitValue(undefined)} />

@@ -32,7 +32,7 @@ export function ResultsMapScreen({ route }: ScreenProps<'ResultsMap'>) {
 
   return (
     <MapPanelLayout
-      restingFraction={isCycle ? 0.56 : 0.46}
+      restingFraction={isCycle ? 0.53 : 0.44}
       headerTrailing={<ViewToggle view="map" onToggle={() => navigation.goBack()} />}
       footer={selectedOption && <Button label="See directions" onPress={() => openOption(selectedOption)} />}
       renderMap={(padding) => (
@@ -54,6 +54,7 @@ export function ResultsMapScreen({ route }: ScreenProps<'ResultsMap'>) {
               query={query}
               request={request}
               selectedOptionId={selectedOption?.id}
+              hasEarlierButton={false}
               onOptionPress={(option) => (option === selectedOption ? openOption(option) : selectOption(option.id))}
             />
           )

@@ -13,10 +13,18 @@ interface TransitOptionListProps {
   query: JourneyOptionsQuery;
   request: JourneyRequest;
   selectedOptionId?: string;
+  /** False puts the first option at the top, for a panel with little height. */
+  hasEarlierButton?: boolean;
   onOptionPress(option: JourneyOption): void;
 }
 
-export function TransitOptionList({ query, request, selectedOptionId, onOptionPress }: TransitOptionListProps) {
+export function TransitOptionList({
+  query,
+  request,
+  selectedOptionId,
+  hasEarlierButton = true,
+  onOptionPress,
+}: TransitOptionListProps) {
   const nowMs = useNow();
   const isOnline = useIsOnline();
   const options = query.data ?? [];
@@ -39,7 +47,7 @@ export function TransitOptionList({ query, request, selectedOptionId, onOptionPr
         />
       )}
       {otherDayNotice ? <Banner tone="info" icon="moon-outline" message={otherDayNotice} isAnnounced /> : null}
-      {isOnline && query.hasPreviousPage && (
+      {hasEarlierButton && isOnline && query.hasPreviousPage && (
         <Button
           variant="quiet"
           icon="arrow-up"

@@ -23,7 +23,7 @@ function ProgressBar({ status }: { status: ItemStatus }) {
             className={`h-1 rounded-full ${index <= PROGRESS_STEPS.indexOf(status) ? reachedClassName : 'bg-outline-variant'}`}
           />
           {/* The status pill says the same at any text size. */}
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Text variant="caption" numberOfLines={1}>
             {STATUS_STYLES[step].label}
           </Text>
         </View>

@@ -19,9 +19,7 @@ function listRestrictionNotes({ columns }: RouteGrid): Footnote[] {
 /** The notes that the grid refers to, which stay in view however long the grid is, and the switch between views. */
 export function GridFooter({ grid, isSingleTrip, onToggleView }: GridFooterProps) {
   const footnotes = isSingleTrip ? [] : [...grid.footnotes, ...listRestrictionNotes(grid)];
-  const hint = isSingleTrip
-    ? 'Scheduled times, one trip at a time.'
-    : 'Scheduled times. Tap a column to read one trip.';
+  const hint = isSingleTrip ? 'Scheduled times, one trip at a time.' : 'Scheduled times. Tap one to see its trip.';
   return (
     <View className="flex-row items-center gap-3 border-t border-outline-variant px-5">
       <ScrollView tabIndex={0} className="max-h-24 flex-1" persistentScrollbar>

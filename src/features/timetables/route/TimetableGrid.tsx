@@ -92,7 +92,18 @@ export function TimetableGrid({
             />
           ))}
           <Animated.View style={[{ position: 'absolute', top: 0, left: 0, right: 0 }, cornerStyle]}>
-            <View className="border-b border-outline-variant bg-surface" style={{ height: headerHeight }} />
+            <View
+              className="justify-center border-b border-outline-variant bg-surface pl-5"
+              style={{ height: headerHeight }}
+            >
+              <Text
+                variant="label"
+                allowFontScaling={false}
+                style={{ fontSize: TEXT_SIZES.label[0] * metrics.fontScale, lineHeight: headerHeight - 1 }}
+              >
+                Stop
+              </Text>
+            </View>
           </Animated.View>
         </View>
         <FlatList

@@ -136,14 +136,14 @@ export function createPointLabelLayers(colors: StyleColors): SymbolLayerSpecific
       classes: ['town'],
       color: colors.placeText,
       maxZoom: 14.5,
-      layout: { ...settlement, 'text-size': interpolateByZoom({ 8: 14, 11: 19, 14: 26 }) },
+      layout: { ...settlement, 'text-size': interpolateByZoom({ 8: 14, 11: 17, 14: 22 }) },
     },
     {
       id: 'city-label',
       classes: ['city'],
       color: colors.placeText,
       maxZoom: 13.5,
-      layout: { ...settlement, 'text-size': interpolateByZoom({ 8: 17, 13: 30 }) },
+      layout: { ...settlement, 'text-size': interpolateByZoom({ 8: 16, 13: 24 }) },
     },
   ];
   return styles.map((style) => createLabelLayer('point_label', style, colors));
