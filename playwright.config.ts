@@ -41,6 +41,7 @@ export default defineConfig({
       timeout: 600_000,
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
+    { name: 'profile', testMatch: 'profile/*.profile.ts', timeout: 600_000 },
   ],
   // With both addresses set, the tests use servers that are already running.
   webServer: [...(process.env.E2E_API_URL ? [] : [apiServer]), ...(process.env.E2E_PREVIEW_URL ? [] : [previewServer])],

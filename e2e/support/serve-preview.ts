@@ -33,6 +33,7 @@ function buildPreview() {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${path.join(OUTPUT_DIRECTORY, 'preview.js')}`,
+    `--sourcemap-output=${path.join(OUTPUT_DIRECTORY, 'preview.js.map')}`,
     `--assets-dest=${OUTPUT_DIRECTORY}`,
   ]);
   // `export:embed` emits no CSS.
