@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
 import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
@@ -7,6 +7,7 @@ import type { Schema } from '@/shared/api/types';
 const { maxNameLength, maxAddressLength, maxMobilityNeedsLength } = DOMAIN_RULES.profile;
 const UK_CALLING_CODE = '44';
 
+/** For +44, the `min` metadata has the same digit patterns as the `max` metadata that the server uses. */
 function parseUkPhoneNumber(text: string) {
   const phone = parsePhoneNumberFromString(text, { defaultCountry: 'GB', extract: false });
   return phone?.isValid() && phone.countryCallingCode === UK_CALLING_CODE ? phone : undefined;
