@@ -3,6 +3,7 @@ import bindings, { type transit_realtime as Realtime } from 'gtfs-realtime-bindi
 import { getOrInsert } from '../src/collections/maps.js';
 import { getServiceDay, getTimetableDayNumber, type ServiceDay } from '../src/routing/transit/service-days.js';
 import { getDepartureTime, type Timetable, type Trip } from '../src/routing/transit/timetable.js';
+import { formatGtfsTime } from './format-gtfs-time.js';
 
 const { FeedMessage, TripDescriptor } = bindings.transit_realtime;
 
@@ -76,9 +77,4 @@ function simulateTrip(
       departure: { delay: Math.round(finalDelay * (0.4 + (0.6 * position) / stopSequences.length)) },
     })),
   };
-}
-
-function formatGtfsTime(seconds: number): string {
-  const parts = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }

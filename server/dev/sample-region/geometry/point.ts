@@ -1,3 +1,5 @@
+import { computeNearestFraction } from '../../../src/geo/index.js';
+
 /** Metres east and north of the Market Place. */
 export type Point = readonly [x: number, y: number];
 
@@ -33,10 +35,7 @@ export function interpolatePoint(a: Point, b: Point, fraction: number): Point {
 }
 
 export function projectOntoSegment(point: Point, a: Point, b: Point): Point {
-  const dx = b[0] - a[0];
-  const dy = b[1] - a[1];
-  const fraction = ((point[0] - a[0]) * dx + (point[1] - a[1]) * dy) / (dx * dx + dy * dy || 1);
-  return interpolatePoint(a, b, Math.min(1, Math.max(0, fraction)));
+  return interpolatePoint(a, b, computeNearestFraction(point[0] - a[0], point[1] - a[1], b[0] - a[0], b[1] - a[1]));
 }
 
 /** Returns the point where segment `a`-`b` crosses segment `c`-`d`. */

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../../src/collections/maps.js';
 import type { Tags } from '../feature.js';
 import type { Point } from '../geometry/point.js';
 import { closeRing } from '../geometry/polygon.js';
@@ -32,9 +33,7 @@ export function formatOsmXml({ network, features }: Town): string {
 
   const streetNodeIds = new Map<StreetNode, number>();
   function getStreetNodeId(node: StreetNode): number {
-    const id = streetNodeIds.get(node) ?? addNode(node.point, getNodeTags(node));
-    streetNodeIds.set(node, id);
-    return id;
+    return getOrInsert(streetNodeIds, node, () => addNode(node.point, getNodeTags(node)));
   }
   const streetWays = splitIntoWays(network.streets).map(({ nodes, tags }) => ({
     id: addWay(nodes.map(getStreetNodeId), tags),

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../../src/collections/maps.js';
 import type { Tags } from '../feature.js';
 import {
   interpolatePoint,
@@ -119,7 +120,7 @@ export class StreetNetwork {
   private indexSegment(segment: Segment): void {
     const [x, y] = interpolatePoint(segment.start.point, segment.end.point, 0.5);
     const key = getCellKey(getCellIndex(x), getCellIndex(y));
-    this.segmentsByCell.set(key, [...(this.segmentsByCell.get(key) ?? []), segment]);
+    getOrInsert(this.segmentsByCell, key, () => []).push(segment);
   }
 }
 

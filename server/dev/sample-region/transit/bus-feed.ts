@@ -1,3 +1,4 @@
+import { formatGtfsTime } from '../../format-gtfs-time.js';
 import { convertToCoordinate } from '../geometry/projection.js';
 import type { CsvRow } from '../output/file-formats.js';
 import { BUS_ROUTES } from '../skeleton/bus-routes.js';
@@ -7,7 +8,6 @@ import {
   createCalendarRows,
   createSchoolHolidayRows,
   createShapeRows,
-  formatGtfsTime,
   type GtfsFeed,
   listDepartures,
 } from './gtfs-feed.js';
@@ -79,7 +79,7 @@ function createTrips(pattern: BusPattern): { trip: CsvRow; stopTimes: CsvRow[] }
         wheelchair_accessible: route.isSparselyDescribed ? 0 : 1,
       };
       const stopTimes = calls.map(({ stop, offsetMinutes }, callIndex) => {
-        const time = formatGtfsTime(startMinutes + offsetMinutes);
+        const time = formatGtfsTime((startMinutes + offsetMinutes) * 60);
         return {
           trip_id: tripId,
           arrival_time: time,

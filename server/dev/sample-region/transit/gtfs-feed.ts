@@ -68,14 +68,12 @@ export function createAgencyRow(id: string, name: string, domain: string): CsvRo
 }
 
 export function createShapeRows(shapeId: string, points: readonly Point[]): CsvRow[] {
-  return points
-    .map(convertToCoordinate)
-    .map(({ lat, lon }, index) => ({
-      shape_id: shapeId,
-      shape_pt_lat: lat,
-      shape_pt_lon: lon,
-      shape_pt_sequence: index,
-    }));
+  return points.map(convertToCoordinate).map(({ lat, lon }, index) => ({
+    shape_id: shapeId,
+    shape_pt_lat: lat,
+    shape_pt_lon: lon,
+    shape_pt_sequence: index,
+  }));
 }
 
 export function listDepartures(bands: ServiceBand[]): { serviceId: ServiceId; startMinutes: number }[] {
@@ -91,8 +89,4 @@ export function listDepartures(bands: ServiceBand[]): { serviceId: ServiceId; st
 function parseMinutes(time: string): number {
   const [hours, minutes] = time.split(':').map(Number);
   return hours * 60 + minutes;
-}
-
-export function formatGtfsTime(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60, 0].map((part) => String(part).padStart(2, '0')).join(':');
 }

@@ -1,16 +1,10 @@
+import { formatGtfsTime } from '../../format-gtfs-time.js';
 import { measureLength } from '../geometry/polyline.js';
 import { convertToCoordinate } from '../geometry/projection.js';
 import type { CsvRow } from '../output/file-formats.js';
 import type { ServiceBand } from '../skeleton/bus-routes.js';
 import { RAILWAY, type Station, STATIONS } from '../skeleton/railway.js';
-import {
-  createAgencyRow,
-  createCalendarRows,
-  createShapeRows,
-  formatGtfsTime,
-  type GtfsFeed,
-  listDepartures,
-} from './gtfs-feed.js';
+import { createAgencyRow, createCalendarRows, createShapeRows, type GtfsFeed, listDepartures } from './gtfs-feed.js';
 
 const RAIL_ROUTE_TYPE = 2;
 const ROUTE_ID = 'wren-valley';
@@ -89,8 +83,10 @@ function createTrips(
     };
     const stopTimes = stations.map((station, index) => ({
       trip_id: tripId,
-      arrival_time: formatGtfsTime(startMinutes + arrivalOffsets[index]),
-      departure_time: formatGtfsTime(startMinutes + arrivalOffsets[index] + (station.isInRegion ? DWELL_MINUTES : 0)),
+      arrival_time: formatGtfsTime((startMinutes + arrivalOffsets[index]) * 60),
+      departure_time: formatGtfsTime(
+        (startMinutes + arrivalOffsets[index] + (station.isInRegion ? DWELL_MINUTES : 0)) * 60,
+      ),
       stop_id: station.id,
       stop_sequence: index + 1,
     }));
