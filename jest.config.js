@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@maplibre/maplibre-react-native',
-  '@shopify/flash-list',
   'nativewind',
 ];
 

@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { Schema } from '@/shared/api/types';
 
-import { API_URL } from './environment';
+import { fetchJson } from './live-data';
 
 /** Returns the stop of `type` that the most routes serve. */
 export async function findBusiestStop(page: Page, type: Schema<'Stop'>['type']) {
-  const { stops }: Schema<'StopList'> = await (await page.request.get(`${API_URL}/stops`)).json();
+  const { stops } = await fetchJson<Schema<'StopList'>>(page.request, '/stops');
   const [stop] = stops
     .filter((candidate) => candidate.type === type)
     .sort((a, b) => b.routeIds.length - a.routeIds.length);
@@ -15,5 +15,5 @@ export async function findBusiestStop(page: Page, type: Schema<'Stop'>['type']) 
 }
 
 export async function fetchCarClub(page: Page): Promise<Schema<'CarClub'>> {
-  return (await page.request.get(`${API_URL}/carclub`)).json();
+  return fetchJson(page.request, '/carclub');
 }

@@ -1,4 +1,7 @@
+import { useEffect } from 'react';
 import uuid from 'react-native-uuid';
+
+import { useAppNavigation } from './routes';
 
 /**
  * Returns a value from a picker screen to the screen that opened it. Navigation parameters must be serialisable, so
@@ -17,10 +20,23 @@ export function createResultChannel<Result>() {
       });
     },
 
-    /** The picker calls this with the choice, and with undefined when it unmounts. Only the first call counts. */
+    /** Only the first call for a request counts. */
     resolveRequest(requestId: string, result: Result | undefined): void {
       resolvers.get(requestId)?.(result);
       resolvers.delete(requestId);
     },
+  };
+}
+
+/** For a picker screen: returns the function that answers its request and closes it. Unmounting answers undefined. */
+export function usePickerResponse<Result>(channel: ReturnType<typeof createResultChannel<Result>>, requestId: string) {
+  const navigation = useAppNavigation();
+  useEffect(() => () => channel.resolveRequest(requestId, undefined), [channel, requestId]);
+
+  return (result: Result) => {
+    // A second tap, or a result that arrives after the traveller has left, must not close another screen.
+    if (!navigation.isFocused()) return;
+    channel.resolveRequest(requestId, result);
+    navigation.goBack();
   };
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { getLinkedState } from '@/navigation/linking';
 import { FeatureProviders } from '@/providers/FeatureProviders';
-import { pressButton } from '@test/support/press-button';
+import { pressButton } from '@test/support/interactions';
 import { getCurrentRoute, renderNavigator } from '@test/support/render';
 
 function openLink(path: string) {

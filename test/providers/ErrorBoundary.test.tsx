@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ErrorBoundary } from '@/providers/ErrorBoundary';
 import { Text } from '@/shared/ui';
-import { pressButton } from '@test/support/press-button';
+import { pressButton } from '@test/support/interactions';
 import { renderWithProviders } from '@test/support/render';
 
 test('offers a way back after a rendering error', async () => {

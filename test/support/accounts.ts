@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { writeSession } from '@/features/account/session-storage';
 import type { Schema } from '@/shared/api/types';
 
 import { createFakePlatform } from '../fakes/fake-platform';
-import { advanceTime } from './clock';
+import { enterText, pressButton } from './interactions';
 
 export const SESSION = { token: 'megan-token', userId: 'megan-id', email: 'megan@example.com' };
 
@@ -29,21 +28,6 @@ export async function createSignedInPlatform(state?: Parameters<typeof createFak
   const platform = createFakePlatform(state);
   await writeSession(platform.secureStore, SESSION);
   return platform;
-}
-
-/** Lets a chain of storage operations, requests and renders finish. */
-export async function settleApp() {
-  for (let step = 0; step < 4; step++) await advanceTime(5);
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settleApp();
-}
-
-export async function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settleApp();
 }
 
 /** The stubs for `completeSignIn`. */

@@ -26,8 +26,8 @@ export function replyWith(status: number, data?: unknown, headers?: Record<strin
   return new Reply(status, data, headers);
 }
 
-export function replyWithProblem(status: number, code: string, errors?: { field: string; code: string }[]) {
-  return new Reply(status, { status, code, detail: `Stubbed ${code}`, errors });
+export function replyWithProblem(status: number, code: string) {
+  return new Reply(status, { status, code, detail: `Stubbed ${code}` });
 }
 
 export function replyNever() {

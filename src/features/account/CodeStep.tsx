@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage, getProblem } from '@/shared/api/api-error';
+import { getErrorMessage, getProblemCode } from '@/shared/api/api-error';
 import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import { Banner, Button, Screen, ScreenHeader, showToast, Text } from '@/shared/ui';
 
@@ -47,7 +47,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
     if (newCode.length === codeLength) submitCode(newCode);
   }
 
-  const isRefused = getProblem(verification.error)?.code === 'invalid_code';
+  const isRefused = getProblemCode(verification.error) === 'invalid_code';
   const canRetry = verification.isError && !isRefused;
   const failure = canRetry ? verification.error : codeRequest.error;
 

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import { usePickerResponse } from '@/navigation/result-channel';
+import type { ScreenProps } from '@/navigation/routes';
 import { playSuccessHaptic } from '@/shared/ui';
 
 import { CodeStep } from './CodeStep';
@@ -9,16 +10,12 @@ import type { Session } from './session-storage';
 import { signInChannel } from './useRequireSession';
 
 export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
-  const navigation = useAppNavigation();
-  const requestId = route.params?.requestId ?? '';
+  const sendResponse = usePickerResponse(signInChannel, route.params?.requestId ?? '');
   const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
-
-  useEffect(() => () => signInChannel.resolveRequest(requestId, undefined), [requestId]);
 
   function finishSignIn(session: Session) {
     playSuccessHaptic();
-    signInChannel.resolveRequest(requestId, session);
-    navigation.goBack();
+    sendResponse(session);
   }
 
   return isCodeSent ? (

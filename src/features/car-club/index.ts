@@ -1,4 +1,3 @@
-export type { Vehicle } from './api';
 export { CarClubCard } from './CarClubCard';
 export { CarClubScreen } from './CarClubScreen';
 export { useCarClub } from './useCarClub';

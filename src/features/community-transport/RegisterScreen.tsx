@@ -70,7 +70,8 @@ function RegistrationForm({ profile, nextScreen }: { profile: Schema<'UserProfil
   }, [isSuccess, navigation, nextScreen]);
 
   const submitForm = handleSubmit(async (registration) => {
-    if (await requireSession()) mutate(registration);
+    // If the session has expired and another account signs in, the form shows that account's details instead.
+    if ((await requireSession())?.userId === profile.userId) mutate(registration);
   });
 
   return (

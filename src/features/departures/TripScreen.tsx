@@ -21,10 +21,10 @@ import {
   Text,
 } from '@/shared/ui';
 
-import { formatVehicleName } from './departure-display';
+import { formatPunctuality, formatVehicleName } from './departure-display';
 import { FallbackBanner } from './FallbackBanner';
 import { StopTimeline } from './StopTimeline';
-import { describePunctuality, describeTripStops } from './trip-display';
+import { describeTripStops } from './trip-display';
 import type { TripDetail } from './types';
 import { useTrip } from './useTrip';
 
@@ -81,7 +81,8 @@ export function TripScreen({ route: { params } }: ScreenProps<'Trip'>) {
 function TripCard({ trip, stopPosition }: { trip: TripDetail; stopPosition: number }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const firstPosition = isExpanded ? 0 : stopPosition;
-  const punctuality = describePunctuality(trip.stops[stopPosition]);
+  const stop = trip.stops[stopPosition];
+  const punctuality = stop?.expectedDeparture && formatPunctuality(stop.scheduledDeparture, stop.expectedDeparture);
   const route = { number: trip.routeNumber, color: trip.routeColor };
 
   return (

@@ -1,7 +1,14 @@
 import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import { joinSpokenParts } from '@/shared/text/join-parts';
 import { formatLongDate, formatRelativeDate, formatSpokenDuration, formatTime } from '@/shared/time/format-time';
-import { addDays, getLondonDate, HOUR_MS, MINUTE_MS } from '@/shared/time/london-time';
+import {
+  addDays,
+  countMinutesBetween,
+  getLondonDate,
+  HOUR_MS,
+  MINUTE_MS,
+  type Instant,
+} from '@/shared/time/london-time';
 
 import type { Departure } from './types';
 
@@ -58,13 +65,25 @@ export function formatPlatform({ mode, platform }: DisplayedDeparture): string |
   return mode === 'train' && platform ? `Platform ${platform}` : undefined;
 }
 
+/** "On time", "4 min late" or "1 min early", from the minutes that are displayed. */
+export function formatPunctuality(scheduled: Instant, expected: Instant): string {
+  const delayMinutes = countMinutesBetween(scheduled, expected);
+  if (delayMinutes === 0) return 'On time';
+  return `${Math.abs(delayMinutes)} min ${delayMinutes > 0 ? 'late' : 'early'}`;
+}
+
+/** `due` at a minute or less, then whole minutes, and undefined from an hour. */
+export function getCountdown(departureMs: number, nowMs: number): 'due' | number | undefined {
+  const waitMs = departureMs - nowMs;
+  if (waitMs <= MINUTE_MS) return 'due';
+  return waitMs < HOUR_MS ? Math.floor(waitMs / MINUTE_MS) : undefined;
+}
+
 function describeTime(departureMs: number, status: DepartureDisplay['status'], nowMs: number) {
   const clockTime = formatTime(departureMs);
-  const waitMs = departureMs - nowMs;
-  if (status !== 'cancelled' && waitMs <= MINUTE_MS) return { timeText: 'Due', spokenTime: 'due' };
-
-  if (status !== 'cancelled' && waitMs < HOUR_MS) {
-    const waitMinutes = Math.floor(waitMs / MINUTE_MS);
+  const waitMinutes = status === 'cancelled' ? undefined : getCountdown(departureMs, nowMs);
+  if (waitMinutes === 'due') return { timeText: 'Due', spokenTime: 'due' };
+  if (waitMinutes !== undefined) {
     const spokenWait = `in ${formatSpokenDuration(waitMinutes)}`;
     return status === 'live'
       ? { timeText: `${waitMinutes} min`, spokenTime: spokenWait }

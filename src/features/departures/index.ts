@@ -1,4 +1,11 @@
-export { describeDeparture, formatPlatform, formatVehicleName, GRACE_MS } from './departure-display';
+export {
+  describeDeparture,
+  formatPlatform,
+  formatPunctuality,
+  formatVehicleName,
+  getCountdown,
+  GRACE_MS,
+} from './departure-display';
 export { getDepartureKey } from './DepartureList';
 export { StopBoards } from './StopBoards';
 export { StopDepartures } from './StopDepartures';
@@ -10,5 +17,5 @@ export { useTimetables, useTimetableSync } from './timetable/useTimetables';
 export { toTripParams, type TripStopDisplay } from './trip-display';
 export { TripScreen } from './TripScreen';
 export type * from './types';
-export { useRefreshLiveData } from './useLiveQuery';
+export { MAX_RESPONSE_AGE_MS, REFRESH_INTERVAL_MS, useRefreshLiveData } from './useLiveQuery';
 export { useTrip } from './useTrip';

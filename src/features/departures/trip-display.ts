@@ -1,6 +1,5 @@
 import { joinSpokenParts } from '@/shared/text/join-parts';
 import { formatArrivalTime, formatTime } from '@/shared/time/format-time';
-import { getEpochMs, MINUTE_MS } from '@/shared/time/london-time';
 
 import type { Departure, TripDetail, TripStop } from './types';
 
@@ -45,13 +44,4 @@ function describeRestriction(stop: TripStop, isIntermediate: boolean): string | 
   if (!isIntermediate || (stop.canBoard && stop.canAlight)) return undefined;
   if (stop.canBoard) return 'Picks up only';
   return stop.canAlight ? 'Sets down only' : 'Does not stop';
-}
-
-/** "On time", "4 min late" or "1 min early" at a stop, from the minutes that are displayed. Undefined unless live. */
-export function describePunctuality(stop: TripStop | undefined): string | undefined {
-  if (!stop?.expectedDeparture) return undefined;
-  const toMinutes = (instant: string) => Math.floor(getEpochMs(instant) / MINUTE_MS);
-  const delayMinutes = toMinutes(stop.expectedDeparture) - toMinutes(stop.scheduledDeparture);
-  if (delayMinutes === 0) return 'On time';
-  return `${Math.abs(delayMinutes)} min ${delayMinutes > 0 ? 'late' : 'early'}`;
 }

@@ -8,11 +8,12 @@ import { useNow } from '@/shared/time/useNow';
 
 const LIVE_QUERY_KEY = 'live';
 
-const REFRESH_INTERVAL_MS = 60_000;
+export const REFRESH_INTERVAL_MS = 60_000;
 const CLOCK_INTERVAL_MS = 5_000;
 /** With poor reception, the timetable is shown after this long instead of a skeleton. */
 const SLOW_RESPONSE_MS = 1_500;
-const MAX_RESPONSE_AGE_MS = DOMAIN_RULES.departures.maxLiveAgeSeconds * 1000;
+/** An older response is not called live. */
+export const MAX_RESPONSE_AGE_MS = DOMAIN_RULES.departures.maxLiveAgeSeconds * 1000;
 
 /** Why the timetable stands in for live times. */
 export type FallbackReason = 'offline' | 'failed' | 'waiting';

@@ -2,17 +2,15 @@ import { View } from 'react-native';
 
 import { usePlatform } from '@/shared/platform/PlatformProvider';
 import { joinSpokenParts } from '@/shared/text/join-parts';
-import { formatDateTime, formatInlineDate, formatTime } from '@/shared/time/format-time';
-import { getLondonDate } from '@/shared/time/london-time';
+import { formatDateTime, formatTimeAndDay } from '@/shared/time/format-time';
 import { Card, Icon, StatusPill, Text } from '@/shared/ui';
 
 import type { FeedPost } from './feed-resource';
 import { formatRouteNumbers, isActiveNotice } from './notice-selection';
 
 function formatPeriod({ startsAt, endsAt }: FeedPost, nowMs: number): string | undefined {
-  const formatLimit = (time: string) => `${formatTime(time)} ${formatInlineDate(getLondonDate(time), nowMs)}`;
-  if (startsAt && Date.parse(startsAt) > nowMs) return `From ${formatLimit(startsAt)}`;
-  if (endsAt) return Date.parse(endsAt) > nowMs ? `Until ${formatLimit(endsAt)}` : 'This has now ended';
+  if (startsAt && Date.parse(startsAt) > nowMs) return `From ${formatTimeAndDay(startsAt, nowMs)}`;
+  if (endsAt) return Date.parse(endsAt) > nowMs ? `Until ${formatTimeAndDay(endsAt, nowMs)}` : 'This has now ended';
   return undefined;
 }
 

@@ -1,6 +1,12 @@
 import { Pressable, View } from 'react-native';
 
-import { toJourneyPoint, usePlacePicker, useSavedPlaces, type PlaceChoice } from '@/features/places';
+import {
+  toJourneyPoint,
+  usePlacePicker,
+  useSavedPlacePicker,
+  useSavedPlaces,
+  type PlaceChoice,
+} from '@/features/places';
 import { openTab, useAppNavigation } from '@/navigation/routes';
 import { SHADOWS } from '@/shared/theme/metrics';
 import { Icon, IconButton, Text, showToast } from '@/shared/ui';
@@ -15,23 +21,21 @@ export function DestinationBar() {
   const navigation = useAppNavigation();
   const { requestPlace } = usePlacePicker();
   const savedPlaces = useSavedPlaces();
+  const chooseSavedPlace = useSavedPlacePicker();
 
   function planTo(place: PlaceChoice) {
     openTab(navigation, 'Plan', { to: toJourneyPoint(place), shouldSubmit: true });
   }
 
   async function searchDestination() {
-    const place = await requestPlace({ title: 'Where to?' });
+    const place = await requestPlace({ title: 'Where to?', hasCurrentLocation: false });
     if (place) planTo(place);
   }
 
   async function openShortcut({ kind, savedMessage, icon }: (typeof SHORTCUTS)[number]) {
     const savedPlace = savedPlaces[kind];
     if (savedPlace) return planTo(savedPlace);
-    const place = await requestPlace({ title: `Set ${kind}`, hasCurrentLocation: true });
-    if (!place) return;
-    await savedPlaces.setPlace(kind, place);
-    showToast(savedMessage, { icon });
+    if (await chooseSavedPlace(kind)) showToast(savedMessage, { icon });
   }
 
   return (

@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { formatStopDirection, useStops } from '@/features/stops';
-import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
-import type { Schema } from '@/shared/api/types';
+import { usePickerResponse } from '@/navigation/result-channel';
+import type { ScreenProps } from '@/navigation/routes';
 import { useUserLocation } from '@/shared/location/useUserLocation';
 import { STREET_ZOOM } from '@/shared/map/camera';
 import { LocateButton } from '@/shared/map/LocateButton';
@@ -22,7 +22,7 @@ const VIEWS = [
 
 /** Picks a bus stop on the map or from a list, for `useStopPicker`. */
 export function StopPickerScreen({ route: { params } }: ScreenProps<'StopPicker'>) {
-  const navigation = useAppNavigation();
+  const chooseStop = usePickerResponse(stopPickerChannel, params.requestId);
   const region = useRegion();
   const { position } = useUserLocation();
   const stopsQuery = useStops();
@@ -35,13 +35,6 @@ export function StopPickerScreen({ route: { params } }: ScreenProps<'StopPicker'
   const pins = useMemo(() => busStops?.map(createStopPin), [busStops]);
   const selectedStop = busStops?.find(({ id }) => id === stopId);
   const origin = position ?? region.center;
-
-  useEffect(() => () => stopPickerChannel.resolveRequest(params.requestId, undefined), [params.requestId]);
-
-  function chooseStop(stop: Schema<'Stop'>) {
-    stopPickerChannel.resolveRequest(params.requestId, stop);
-    navigation.goBack();
-  }
 
   const mapFooter = (
     <>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { usePickerResponse } from '@/navigation/result-channel';
 import type { ScreenProps } from '@/navigation/routes';
 import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import type { LocationFailure } from '@/shared/location/locate-user';
@@ -12,12 +13,12 @@ import { createCurrentLocationChoice, CURRENT_LOCATION_LABEL, type PlaceChoice }
 import { PlaceRow } from './PlaceRow';
 import { getPlaceChoice, type Place } from './saved-places';
 import { SearchResults } from './SearchResults';
-import { usePlacePicker, usePlaceResponse } from './usePlacePicker';
+import { placeChannel, usePlacePicker } from './usePlacePicker';
 import { useSavedPlaces } from './useSavedPlaces';
 
 export function LocationSearchScreen({ route }: ScreenProps<'LocationSearch'>) {
   const { requestId, title, hasCurrentLocation } = route.params;
-  const sendResponse = usePlaceResponse(requestId);
+  const sendResponse = usePickerResponse(placeChannel, requestId);
   const { requestPoint } = usePlacePicker();
   const { position, isLocating, requestLocation } = useUserLocation();
   const { savedPlaces, recents, setPlace, clearRecents } = useSavedPlaces();

@@ -3,20 +3,20 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePickerResponse } from '@/navigation/result-channel';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Coordinate } from '@/shared/geo/coordinate';
 import { containsCoordinate } from '@/shared/geo/coverage';
-import { LOCATION_FAILURE_MESSAGES } from '@/shared/location/locate-user';
 import { useUserLocation } from '@/shared/location/useUserLocation';
-import { MapButton } from '@/shared/map/MapButton';
+import { LocateButton } from '@/shared/map/LocateButton';
 import { MapCenterPin } from '@/shared/map/MapCenterPin';
 import { MapView, type MapViewHandle } from '@/shared/map/MapView';
 import { useRegion } from '@/shared/platform/PlatformProvider';
 import { RADII, SHADOWS } from '@/shared/theme/metrics';
-import { Button, FloatingHeader, showToast, Text, useAnnouncement } from '@/shared/ui';
+import { Button, FloatingHeader, Text, useAnnouncement } from '@/shared/ui';
 
 import { fetchNearestPlace } from './api';
-import { usePlaceResponse } from './usePlacePicker';
+import { placeChannel } from './usePlacePicker';
 
 const INITIAL_ZOOM = 15;
 const UNNAMED_POINT_LABEL = 'Point on the map';
@@ -25,8 +25,8 @@ export function PointPickerScreen({ route }: ScreenProps<'PointPicker'>) {
   const { requestId, title, initialCenter } = route.params;
   const region = useRegion();
   const insets = useSafeAreaInsets();
-  const sendResponse = usePlaceResponse(requestId);
-  const { position, isLocating, requestLocation } = useUserLocation();
+  const sendResponse = usePickerResponse(placeChannel, requestId);
+  const { position } = useUserLocation();
   const mapRef = useRef<MapViewHandle>(null);
   const [initialCamera] = useState({ center: initialCenter ?? position ?? region.center, zoom: INITIAL_ZOOM });
   const [{ lat, lon }, setCenter] = useState<Coordinate>(initialCamera.center);
@@ -42,12 +42,6 @@ export function PointPickerScreen({ route }: ScreenProps<'PointPicker'>) {
   const heading = isInside ? label : 'Outside the covered area';
   useAnnouncement(isLoading ? undefined : heading);
 
-  async function centerOnUser() {
-    const result = await requestLocation();
-    if (result.status === 'inside') mapRef.current?.moveCamera({ center: result.position });
-    else showToast(LOCATION_FAILURE_MESSAGES[result.status]);
-  }
-
   return (
     <View className="flex-1 bg-surface">
       <MapView
@@ -56,9 +50,7 @@ export function PointPickerScreen({ route }: ScreenProps<'PointPicker'>) {
         camera={initialCamera}
         padding={{ bottom: RADII.sheet }}
         userPosition={position}
-        controls={
-          <MapButton icon="locate-outline" label="Show my location" isBusy={isLocating} onPress={centerOnUser} />
-        }
+        controls={<LocateButton onLocate={(center) => mapRef.current?.moveCamera({ center })} />}
         onCenterChange={setCenter}
         onPress={(center) => mapRef.current?.moveCamera({ center })}
       >

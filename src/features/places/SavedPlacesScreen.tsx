@@ -19,22 +19,17 @@ import { toJourneyPoint } from './place-choice';
 import { PlaceRow } from './PlaceRow';
 import { RenamePlaceForm } from './RenamePlaceForm';
 import { getPlaceSubtitle, getPlaceTitle, type Place } from './saved-places';
-import { PICKER_TITLES, UnsetPlaceRow } from './UnsetPlaceRow';
-import { usePlacePicker } from './usePlacePicker';
+import { UnsetPlaceRow } from './UnsetPlaceRow';
+import { useSavedPlacePicker } from './useSavedPlacePicker';
 import { useSavedPlaces } from './useSavedPlaces';
 
 export function SavedPlacesScreen() {
   const navigation = useAppNavigation();
-  const { requestPlace } = usePlacePicker();
+  const choosePlace = useSavedPlacePicker();
   const { home, work, favourites, recents, isLoaded, setPlace, renamePlace, removePlace, clearRecents } =
     useSavedPlaces();
   const [editedPlace, setEditedPlace] = useState<Place>();
   const [renamedPlaceId, setRenamedPlaceId] = useState<string>();
-
-  async function choosePlace(kind: keyof typeof PICKER_TITLES) {
-    const choice = await requestPlace({ title: PICKER_TITLES[kind], hasCurrentLocation: false });
-    if (choice) await setPlace(kind, choice);
-  }
 
   function planJourney(place: Place) {
     openTab(navigation, 'Plan', { to: toJourneyPoint({ ...place, label: getPlaceTitle(place) }), shouldSubmit: true });

@@ -5,4 +5,5 @@ export { PlaceShortcuts } from './PlaceShortcuts';
 export { PointPickerScreen } from './PointPickerScreen';
 export { SavedPlacesScreen } from './SavedPlacesScreen';
 export { usePlacePicker } from './usePlacePicker';
+export { useSavedPlacePicker } from './useSavedPlacePicker';
 export { useSavedPlaces } from './useSavedPlaces';

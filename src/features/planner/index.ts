@@ -1,6 +1,6 @@
 export { RouteDetailScreen } from './detail/RouteDetailScreen';
 export { buildJourneyOverlay, getLegColor } from './journey-overlay';
-export { formatLegOrigin, formatPunctuality, formatRideName, getLegRoute, isRide } from './legs';
+export { formatRideName, formatRideStatus, getLegRoute, isRide } from './legs';
 export { ManeuverIcon } from './ManeuverIcon';
 export { PlanScreen } from './plan/PlanScreen';
 export { ResultsMapScreen } from './results/ResultsMapScreen';

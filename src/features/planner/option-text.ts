@@ -1,3 +1,4 @@
+import { getCountdown, GRACE_MS } from '@/features/departures';
 import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
 import { formatCount } from '@/shared/text/format-count';
 import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
@@ -8,12 +9,11 @@ import {
   formatSpokenDuration,
   formatTime,
 } from '@/shared/time/format-time';
-import { getEpochMs, getLondonDate, HOUR_MS, MINUTE_MS, type Instant } from '@/shared/time/london-time';
+import { getEpochMs, getLondonDate, HOUR_MS, type Instant } from '@/shared/time/london-time';
 
-import { formatRideName, formatVehicleName, getShownLegMinutes, isRide } from './legs';
+import { formatRideName, formatRideStatus, getShownLegMinutes, isRide } from './legs';
 import type { JourneyOption, JourneyRequest, Leg } from './types';
 
-const MAX_COUNTDOWN_MINUTES = 59;
 /** A shorter wait across midnight is an ordinary wait, not the end of the day's service. */
 const MIN_SERVICE_GAP_MS = 2 * HOUR_MS;
 
@@ -55,22 +55,19 @@ export function getBoarding(option: JourneyOption, nowMs: number): Boarding {
   if (!ride) return { text: 'Walk the whole way', spokenText: 'Walk the whole way', isLive: false };
 
   const isLive = ride.isLive === true;
-  const remainingMs = getEpochMs(ride.start) - nowMs;
-  const minutes = Math.floor(remainingMs / MINUTE_MS);
-  const source = isLive ? 'live' : 'scheduled';
-  if (!isLive || remainingMs < -MINUTE_MS || minutes > MAX_COUNTDOWN_MINUTES) {
+  const startMs = getEpochMs(ride.start);
+  const countdown = isLive && startMs >= nowMs - GRACE_MS ? getCountdown(startMs, nowMs) : undefined;
+  const source = isLive ? 'live' : formatRideStatus(ride).toLowerCase();
+  if (countdown === undefined) {
     const text = `${formatTime(ride.start)} from ${ride.fromName}`;
     return { text, spokenText: joinSpokenParts(text, source), isLive };
   }
 
-  const vehicle = formatVehicleName(ride);
-  const isDue = remainingMs <= MINUTE_MS;
+  const vehicle = formatRideName({ ...ride, routeNumber: undefined });
+  const spokenWait = countdown === 'due' ? 'due' : `in ${formatSpokenDuration(countdown)}`;
   return {
-    text: isDue ? `${vehicle} due` : `${vehicle} in ${minutes} min`,
-    spokenText: joinSpokenParts(
-      `${vehicle} ${isDue ? 'due' : `in ${formatSpokenDuration(minutes)}`} at ${ride.fromName}`,
-      source,
-    ),
+    text: countdown === 'due' ? `${vehicle} due` : `${vehicle} in ${countdown} min`,
+    spokenText: joinSpokenParts(`${vehicle} ${spokenWait} at ${ride.fromName}`, source),
     isLive,
   };
 }

@@ -1,3 +1,4 @@
+import { uppercaseInitial } from '@/shared/text/letter-case';
 import type { IconName } from '@/shared/ui';
 
 import type { Stop } from './types';
@@ -21,5 +22,5 @@ export function formatStopLabel({ name, directionLabel }: Stop): string {
 
 /** "Towards Maindee" or "Stand C", for the line under a stop's name. */
 export function formatStopDirection({ directionLabel }: Stop): string | undefined {
-  return directionLabel && directionLabel.charAt(0).toUpperCase() + directionLabel.slice(1);
+  return directionLabel && uppercaseInitial(directionLabel);
 }

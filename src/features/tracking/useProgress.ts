@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { JourneyParams } from '@/navigation/routes';
+import { usePositionWatch } from '@/shared/location/usePositionWatch';
+import type { PositionFix } from '@/shared/platform/platform';
 import { usePlatform } from '@/shared/platform/PlatformProvider';
 
 import { hasExpired, isSameJourney, useActiveJourney } from './active-journey';
@@ -15,7 +17,7 @@ const SAVE_INTERVAL_M = 200;
  * must have loaded before this mounts.
  */
 export function useProgress(journey: JourneyParams, route: TrackedRoute) {
-  const { location, keepScreenAwake } = usePlatform();
+  const { keepScreenAwake } = usePlatform();
   const { activeJourney, saveJourney, clearJourney } = useActiveJourney();
   const [progress, setProgress] = useState(() => {
     const isResumed = activeJourney && isSameJourney(activeJourney, journey) && !hasExpired(activeJourney, Date.now());
@@ -25,20 +27,13 @@ export function useProgress(journey: JourneyParams, route: TrackedRoute) {
   const isFinished = watchState === 'ended' || getPhase(route, progress.offsetM) === 'arrived';
   const isWatching = watchState === 'active' && !isFinished;
 
-  useEffect(() => {
-    if (!isWatching) return undefined;
-    const releaseScreen = keepScreenAwake();
-    const subscription = location
-      .watchPosition((fix) => {
-        const nowMs = Date.now();
-        setProgress((current) => applyFix(route, current, fix, nowMs));
-      })
-      .catch(() => setWatchState('failed'));
-    return () => {
-      releaseScreen();
-      void subscription.then((unsubscribe) => unsubscribe?.());
-    };
-  }, [isWatching, route, location, keepScreenAwake]);
+  function handleFix(fix: PositionFix) {
+    const nowMs = Date.now();
+    setProgress((current) => applyFix(route, current, fix, nowMs));
+  }
+
+  usePositionWatch(isWatching, handleFix, () => setWatchState('failed'));
+  useEffect(() => (isWatching ? keepScreenAwake() : undefined), [isWatching, keepScreenAwake]);
 
   const checkpointIndex = Math.floor(progress.offsetM / SAVE_INTERVAL_M);
   const storeProgress = useEffectEvent(() => (isFinished ? clearJourney() : saveJourney(journey, progress.offsetM)));

@@ -4,12 +4,7 @@ import { z } from 'zod';
 
 import { DOMAIN_RULES } from './generated/domain-rules';
 
-const problemSchema = z.object({
-  code: z.string(),
-  errors: z.array(z.object({ field: z.string(), code: z.string() })).default([]),
-});
-
-export type Problem = z.infer<typeof problemSchema>;
+const problemSchema = z.object({ code: z.string() });
 
 /** Travellers' wording by problem `code`. */
 export type ProblemMessages = Readonly<Record<string, string>>;
@@ -33,14 +28,14 @@ export function isClientError(error: unknown): boolean {
   return status >= 400 && status < 500;
 }
 
-export function getProblem(error: unknown): Problem | undefined {
-  return isAxiosError(error) ? problemSchema.safeParse(error.response?.data).data : undefined;
+export function getProblemCode(error: unknown): string | undefined {
+  return isAxiosError(error) ? problemSchema.safeParse(error.response?.data).data?.code : undefined;
 }
 
 /** The traveller's wording for any failure. `featureMessages` add to and override the common ones. */
 export function getErrorMessage(error: unknown, featureMessages: ProblemMessages = {}): string {
   const messages: ProblemMessages = { ...COMMON_PROBLEM_MESSAGES, ...featureMessages };
-  const message = messages[getProblem(error)?.code ?? ''];
+  const message = messages[getProblemCode(error) ?? ''];
   if (message) return message;
   if (isClientError(error)) return "Something in that request isn't right. Please check it and try again.";
   if (!isAxiosError(error)) return 'Something went wrong. Please try again.';

@@ -10,11 +10,13 @@ export interface CacheEntry<Data> {
   updatedAtMs: number;
 }
 
+export type CacheStorage<Data> = Pick<StoredValue<CacheEntry<Data>>, 'key' | 'read' | 'write'>;
+
 export interface CachedResource<Data> {
   path: string;
   /** The key of the network query. Invalidate it to revalidate. */
   queryKey: readonly string[];
-  storage: StoredValue<CacheEntry<Data>>;
+  storage: CacheStorage<Data>;
 }
 
 interface CachedResourceOptions {
@@ -26,7 +28,7 @@ interface CachedResourceOptions {
 }
 
 /** A GET response that is kept on the phone and revalidated by ETag. */
-export function defineCachedResource<Data>({ key, version, path }: CachedResourceOptions): CachedResource<Data> {
+export function defineCachedResource<Data>({ key, version, path }: CachedResourceOptions) {
   const schema = z.object({
     // The server validated the body, and `version` guards its format.
     data: z.custom<Data>((data) => typeof data === 'object' && data !== null),
@@ -36,8 +38,8 @@ export function defineCachedResource<Data>({ key, version, path }: CachedResourc
   return {
     path,
     queryKey: ['cached-resource', key],
-    storage: defineStoredValue({ key: `cache:${key}`, version, schema }),
-  };
+    storage: defineStoredValue<CacheEntry<Data>>({ key: `cache:${key}`, version, schema }),
+  } satisfies CachedResource<Data>;
 }
 
 /** Fetches the resource unless the stored copy is still current, and stores the result. */
@@ -52,11 +54,6 @@ export async function revalidateResource<Data>(
     headers: { 'If-None-Match': storedEntry?.etag },
     validateStatus: (status) => status === 200 || status === 304,
   });
-
-  // A Wi-Fi sign-in page also answers 200, and must not replace the stored copy.
-  if (response.status === 200 && typeof response.data !== 'object') {
-    throw new Error(`The response to GET ${resource.path} is not a JSON object`);
-  }
 
   const entry: CacheEntry<Data> =
     response.status === 304 && storedEntry

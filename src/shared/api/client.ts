@@ -1,4 +1,4 @@
-import { create, isAxiosError } from 'axios';
+import { AxiosError, create, isAxiosError } from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -7,6 +7,15 @@ export const apiClient = create({
   timeout: REQUEST_TIMEOUT_MS,
   // Arrays are sent as `stopId=a&stopId=b`.
   paramsSerializer: { indexes: null },
+});
+
+// A Wi-Fi sign-in page or a proxy's maintenance page also answers 200, and must not pass for the API's response.
+apiClient.interceptors.response.use((response) => {
+  if (response.status === 200 && typeof response.data !== 'object') {
+    const message = `The response to ${response.config.url} is not a JSON object`;
+    throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, response.config, response.request, response);
+  }
+  return response;
 });
 
 /** Sends `token` as the bearer token of every later request, or stops sending one. */

@@ -11,6 +11,4 @@ export type ResponseBody<Id extends keyof operations> = JsonContent<
   Responses<Id>[keyof Responses<Id> & (200 | 201 | 202)]
 >;
 
-export type RequestBody<Id extends keyof operations> = JsonContent<operations[Id]['requestBody']>;
-
 export type QueryParameters<Id extends keyof operations> = NonNullable<operations[Id]['parameters']['query']>;

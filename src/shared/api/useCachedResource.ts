@@ -37,7 +37,7 @@ export function useCachedResource<Data>(
 /** Erases the resource from memory and from the phone. */
 export async function clearCachedResource<Data>(
   queryClient: QueryClient,
-  resource: CachedResource<Data>,
+  resource: CachedResource<Data> & { storage: { remove(): Promise<void> } },
 ): Promise<void> {
   queryClient.removeQueries({ queryKey: resource.queryKey });
   await resource.storage.remove();

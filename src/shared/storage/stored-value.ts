@@ -12,7 +12,10 @@ export interface StoredValue<Value> {
   key: string;
   read(): Promise<Value | undefined>;
   write(value: Value): Promise<void>;
-  /** Read-modify-write. Operations on one key run in call order, so concurrent updates are not lost. */
+  /**
+   * Read-modify-write. Operations on one key run in call order, so concurrent updates are not lost. Stored text that
+   * reads as absent is first appended to the key `unreadable:<key>`, from which a later release can recover it.
+   */
   update(transform: (current: Value | undefined) => Value): Promise<Value>;
   remove(): Promise<void>;
 }
@@ -35,10 +38,16 @@ function parseJson(text: string | null): unknown {
   }
 }
 
+async function appendLine(key: string, line: string): Promise<void> {
+  await AsyncStorage.setItem(key, `${(await AsyncStorage.getItem(key)) ?? ''}${line}\n`);
+}
+
 /** A versioned, schema-checked value in AsyncStorage. */
 export function defineStoredValue<Value>({ key, version, schema }: StoredValueOptions<Value>): StoredValue<Value> {
   const envelopeSchema = z.object({ version: z.literal(version), value: schema });
-  const readValue = async () => envelopeSchema.safeParse(parseJson(await AsyncStorage.getItem(key))).data?.value;
+  const backupKey = `unreadable:${key}`;
+  const parseEnvelope = (text: string | null) => envelopeSchema.safeParse(parseJson(text)).data;
+  const readValue = async () => parseEnvelope(await AsyncStorage.getItem(key))?.value;
   const writeValue = (value: Value) => AsyncStorage.setItem(key, JSON.stringify({ version, value }));
 
   return {
@@ -47,10 +56,13 @@ export function defineStoredValue<Value>({ key, version, schema }: StoredValueOp
     write: (value) => enqueueOperation(key, () => writeValue(value)),
     update: (transform) =>
       enqueueOperation(key, async () => {
-        const value = transform(await readValue());
+        const text = await AsyncStorage.getItem(key);
+        const envelope = parseEnvelope(text);
+        if (text !== null && !envelope) await appendLine(backupKey, text);
+        const value = transform(envelope?.value);
         await writeValue(value);
         return value;
       }),
-    remove: () => enqueueOperation(key, () => AsyncStorage.removeItem(key)),
+    remove: () => enqueueOperation(key, () => AsyncStorage.multiRemove([key, backupKey])),
   };
 }

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { showToast } from '../ui/toast';
 import type { StoredValue } from './stored-value';
 
-export function getStoredValueQuery<Value>(storedValue: StoredValue<Value>) {
+export function getStoredValueQuery<Value>(storedValue: Pick<StoredValue<Value>, 'key' | 'read'>) {
   return queryOptions({
     queryKey: ['stored-value', storedValue.key],
     queryFn: async () => (await storedValue.read()) ?? null,

@@ -9,3 +9,8 @@ export function joinParts(...parts: OptionalText[]): string {
 export function joinSpokenParts(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** "A", "A and B" or "A, B and C". */
+export function joinWithAnd(items: string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}

@@ -63,11 +63,19 @@ export function formatDateTime(instant: Instant, nowMs: number): string {
   return `${formatRelativeDate(getLondonDate(instant), nowMs)}, ${formatTime(instant)}`;
 }
 
+/** "17:00 today", "17:00 tomorrow" or "17:00 Wed 13 Jan". */
+export function formatTimeAndDay(instant: Instant, nowMs: number): string {
+  return `${formatTime(instant)} ${formatInlineDate(getLondonDate(instant), nowMs)}`;
+}
+
+/** As `formatTimeAndDay`, but only "17:00" when the day is today. */
+export function formatTimeOmittingToday(instant: Instant, nowMs: number): string {
+  return getLondonDate(instant) === getLondonDate(nowMs) ? formatTime(instant) : formatTimeAndDay(instant, nowMs);
+}
+
 /** "Updated 08:15", followed by the day when it is not today. */
 export function formatUpdatedStamp(updatedAt: Instant, nowMs: number): string {
-  const date = getLondonDate(updatedAt);
-  const stamp = `Updated ${formatTime(updatedAt)}`;
-  return date === getLondonDate(nowMs) ? stamp : `${stamp} ${formatInlineDate(date, nowMs)}`;
+  return `Updated ${formatTimeOmittingToday(updatedAt, nowMs)}`;
 }
 
 /** "18 min", "1 hr 5 min". */

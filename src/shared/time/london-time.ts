@@ -60,6 +60,11 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+/** The difference between two times as they are displayed, each rounded down to the minute. */
+export function countMinutesBetween(start: Instant, end: Instant): number {
+  return Math.floor(getEpochMs(end) / MINUTE_MS) - Math.floor(getEpochMs(start) / MINUTE_MS);
+}
+
 /** Monday is 0 and Sunday is 6. */
 export function getWeekdayIndex(date: LocalDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createSignedInPlatform,
-  pressButton,
-  readAllStorage,
-  REGISTERED_PROFILE,
-  SESSION,
-  settleApp,
-} from '@test/support/accounts';
+import { createSignedInPlatform, readAllStorage, REGISTERED_PROFILE, SESSION } from '@test/support/accounts';
+import { pressButton, settleApp } from '@test/support/interactions';
 import { renderScreen } from '@test/support/render-screen';
 import { replyWithProblem, stubApi } from '@test/support/stub-api';
 

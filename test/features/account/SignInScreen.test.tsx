@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { completeSignIn, createSignInStubs, enterText, pressButton, readAllStorage } from '@test/support/accounts';
+import { completeSignIn, createSignInStubs, readAllStorage } from '@test/support/accounts';
+import { enterText, pressButton } from '@test/support/interactions';
 import { getCurrentRoute } from '@test/support/render';
 import { renderScreen } from '@test/support/render-screen';
 import { replyWithProblem, stubApi } from '@test/support/stub-api';

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { SessionProvider } from '@/features/account';
 import { NextBookingCard } from '@/features/community-transport';
-import { createSignedInPlatform, REGISTERED_PROFILE, settleApp } from '@test/support/accounts';
+import { createSignedInPlatform, REGISTERED_PROFILE } from '@test/support/accounts';
+import { settleApp } from '@test/support/interactions';
 import { renderWithProviders } from '@test/support/render';
 import { stubApi } from '@test/support/stub-api';
 

@@ -1,6 +1,7 @@
 import type { ScreenParams } from '@/navigation/routes';
 import type { Schema } from '@/shared/api/types';
-import { createSignedInPlatform, REGISTERED_PROFILE, SESSION, settleApp } from '@test/support/accounts';
+import { createSignedInPlatform, REGISTERED_PROFILE, SESSION } from '@test/support/accounts';
+import { settleApp } from '@test/support/interactions';
 import { renderScreen } from '@test/support/render-screen';
 import { stubApi } from '@test/support/stub-api';
 

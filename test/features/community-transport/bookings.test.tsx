@@ -1,6 +1,6 @@
+import { enterText, pressButton, settleApp } from '@test/support/interactions';
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, settleApp } from '@test/support/accounts';
 import { getCurrentRoute } from '@test/support/render';
 import { renderScreen } from '@test/support/render-screen';
 import { replyNever, replyWithProblem } from '@test/support/stub-api';

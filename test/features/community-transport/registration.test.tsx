@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  completeSignIn,
-  createSignInStubs,
-  enterText,
-  pressButton,
-  REGISTERED_PROFILE,
-  settleApp,
-  UNREGISTERED_PROFILE,
-} from '@test/support/accounts';
+import { completeSignIn, createSignInStubs, REGISTERED_PROFILE, UNREGISTERED_PROFILE } from '@test/support/accounts';
+import { enterText, pressButton, settleApp } from '@test/support/interactions';
 import { getCurrentRoute } from '@test/support/render';
 import { renderScreen } from '@test/support/render-screen';
 import { replyWithProblem, stubApi } from '@test/support/stub-api';
@@ -106,4 +99,17 @@ test('input survives an expired session, and is sent after signing in again', as
     body: { homeAddress: '14 Orchard Close' },
     headers: { Authorization: 'Bearer megan-id-new-token' },
   });
+});
+
+test("one account's details are not saved to another that signs in after the session expires", async () => {
+  const { api } = await openAsRegistered('Register', undefined, {
+    'POST /ct/register': replyWithProblem(401, 'unauthenticated'),
+  });
+  await pressButton('Save changes');
+  api.stub(createSignInStubs({ ...UNREGISTERED_PROFILE, userId: 'owen-id' }));
+
+  await pressButton('Save changes');
+  await completeSignIn();
+
+  expect(api.getRequests('POST /ct/register')).toHaveLength(1);
 });

@@ -114,6 +114,9 @@ describe('shortcuts', () => {
 
     await pressControl('Set home');
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'LocationSearch', params: { title: 'Set home' } });
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'LocationSearch',
+      params: { title: 'Where is home?', hasCurrentLocation: false },
+    });
   });
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform, OUTSIDE_POSITION } from '@test/fakes/fake-platform';
 import { advanceTime } from '@test/support/clock';
+import { pressButton } from '@test/support/interactions';
 import { getCurrentRoute } from '@test/support/render';
 import { renderScreen } from '@test/support/render-screen';
 import { stubApi } from '@test/support/stub-api';
@@ -19,11 +20,6 @@ async function renderNearby(distancesM: Record<string, number>, device: Paramete
   const { platform } = await renderScreen('Nearby', undefined, { platform: createFakePlatform(device) });
   await advanceTime(1);
   return { platform, getRequests: () => api.getRequests('GET /departures') };
-}
-
-async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1);
 }
 
 const listStopLabels = () =>
@@ -52,7 +48,7 @@ test('with no stop within 1 km it shows "No stops nearby"', async () => {
 
 test('a starred stop moves to the top', async () => {
   await renderNearby({ A: 480, B: 120 });
-  await press('Star Stop A');
+  await pressButton('Star Stop A');
   expect(listStopLabels()).toEqual(['Stop A, 480 metres away', 'Stop B, 120 metres away']);
 });
 
@@ -64,9 +60,28 @@ test('departures refresh every 60 s', async () => {
   expect(getRequests()).toHaveLength(2);
 });
 
+test('the stops follow a traveller who walks on', async () => {
+  const { platform } = await renderNearby({ A: 100, B: 2000 });
+  const { lat, lon } = buildStop('B', 2000);
+
+  platform.setPosition({ lat, lon });
+  await advanceTime(61_000);
+
+  expect(listStopLabels()).toEqual(['Stop B, 0 metres away']);
+});
+
+test('the stops stay when a later fix fails', async () => {
+  const { platform } = await renderNearby({ A: 100 });
+  platform.location.getPosition.mockRejectedValue(new Error('No fix'));
+
+  await advanceTime(61_000);
+
+  expect(listStopLabels()).toEqual(['Stop A, 100 metres away']);
+});
+
 test('departures do not refresh while another screen covers Nearby', async () => {
   const { getRequests } = await renderNearby({ A: 100 });
-  await press(/^Bus 73/);
+  await pressButton(/^Bus 73/);
   await advanceTime(61_000);
   expect([getCurrentRoute(), getRequests().length]).toMatchObject([{ name: 'Trip' }, 1]);
 });
@@ -82,12 +97,12 @@ test('departures do not refresh while the app is in the background', async () =>
 test('a chosen time is sent as London time', async () => {
   jest.setSystemTime(Date.parse('2027-06-30T12:00Z'));
   const { getRequests } = await renderNearby({ A: 100 });
-  await press(/change time/);
+  await pressButton(/change time/);
   await advanceTime(500);
 
   fireEvent.changeText(screen.getByLabelText('Date'), '2027-07-01');
   fireEvent.changeText(screen.getByLabelText('Time'), '23:00');
-  await press('Show departures');
+  await pressButton('Show departures');
 
   expect(getRequests().at(-1)?.params.startTime).toBe('2027-07-01T22:00:00.000Z');
   expect(screen.getByText('Within 500 m · Tomorrow, 23:00')).toBeOnTheScreen();
@@ -98,14 +113,14 @@ test.each([
   ['the traveller is outside the region', { position: OUTSIDE_POSITION }],
 ])('it asks for a point on the map when %s', async (_, device) => {
   await renderNearby({ A: 100 }, device);
-  await press('Pick a point on the map');
+  await pressButton('Pick a point on the map');
   expect(getCurrentRoute()).toMatchObject({ name: 'PointPicker' });
 });
 
 test('permission is requested only when the traveller asks', async () => {
   const { platform } = await renderNearby({ A: 100 }, { locationPermission: 'undetermined' });
   expect(platform.location.requestPermission).not.toHaveBeenCalled();
-  await press('Use my location');
+  await pressButton('Use my location');
   expect(listStopLabels()).toHaveLength(1);
 });
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform, OUTSIDE_POSITION } from '@test/fakes/fake-platform';
 import { panMap } from '@test/fakes/FakeMapView';
 import { advanceTime } from '@test/support/clock';
-import { pressButton } from '@test/support/press-button';
+import { pressButton } from '@test/support/interactions';
 import { renderScreen } from '@test/support/render-screen';
 import { stubApi } from '@test/support/stub-api';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { storedPlaces } from '@/features/places/useSavedPlaces';
+import { pressButton } from '@test/support/interactions';
 import { getCurrentRoute } from '@test/support/render';
-import { pressButton } from '@test/support/press-button';
 import { renderScreen } from '@test/support/render-screen';
 import { stubApi } from '@test/support/stub-api';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakePlatform, OUTSIDE_POSITION } from '@test/fakes/fake-platform';
+import { pressButton } from '@test/support/interactions';
 import { getCurrentRoute } from '@test/support/render';
-import { pressButton } from '@test/support/press-button';
 import { renderScreen } from '@test/support/render-screen';
 import { stubApi } from '@test/support/stub-api';
 

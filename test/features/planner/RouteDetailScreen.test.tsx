@@ -1,8 +1,9 @@
+import { advanceTime } from '@test/support/clock';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { getCurrentRoute } from '@test/support/render';
 import { renderScreen } from '@test/support/render-screen';
-import { stubApi } from '@test/support/stub-api';
+import { replyNever, stubApi } from '@test/support/stub-api';
 
 import { buildOption, buildRide, buildWalk, formatInstant, TRANSIT_REQUEST } from './journey-fixtures';
 
@@ -25,6 +26,34 @@ test('shows a delay that was reported after the journey was chosen', async () =>
   await renderScreen('RouteDetail', PARAMS);
 
   expect(await screen.findByText('4 min late')).toBeOnTheScreen();
+});
+
+describe('a delayed journey', () => {
+  const lateRide = buildRide('08:52', '09:05', { isLive: true, scheduledStart: formatInstant('08:48') });
+  let api: ReturnType<typeof stubApi>;
+
+  beforeEach(async () => {
+    api = stubApi({ 'POST /journeys': { options: [buildOption([lateRide], { id: OPTION.id })] } });
+    await renderScreen('RouteDetail', PARAMS);
+    await screen.findByText('4 min late');
+  });
+
+  test('is no longer called live after 5 minutes without an update', async () => {
+    api.stub({ 'POST /journeys': replyNever });
+
+    await advanceTime(5.5 * 60_000);
+
+    expect(screen.getByText('Last known')).toBeOnTheScreen();
+  });
+
+  test('keeps its last known times, with a warning, when the results leave it out', async () => {
+    api.stub({ 'POST /journeys': { options: [] } });
+
+    await advanceTime(61_000);
+
+    expect(screen.getByText(/no longer suggest this journey/)).toBeOnTheScreen();
+    expect(screen.getByText('08:52 – 09:05')).toBeOnTheScreen();
+  });
 });
 
 test('starts Tracking with the option and its request', async () => {

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '@test/fakes/fake-platform';
-import { createSignedInPlatform, enterText, pressButton } from '@test/support/accounts';
+import { createSignedInPlatform } from '@test/support/accounts';
+import { advanceTime } from '@test/support/clock';
+import { enterText, pressButton } from '@test/support/interactions';
 import { getCurrentRoute } from '@test/support/render';
 
 import { startApp, stubReportServer } from './report-fixtures';
@@ -160,4 +162,16 @@ describe('photos', () => {
     await pressButton('Remove photo 2');
     expect(listSources()).toEqual(['Camera', 'Library']);
   });
+});
+
+test('the suggested stop is nearest to where the traveller is now, not to an earlier fix', async () => {
+  stubReportServer();
+  const platform = await createSignedInPlatform();
+  await startApp(platform, 'Services');
+  await advanceTime(20_000);
+  platform.setPosition({ lat: 52.0005, lon: -1 });
+
+  await pressButton(/^Report damage/);
+
+  expect(screen.getByText('High Street, towards Town')).toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { mergeReports, summariseReports } from '@/features/reports/list/report-items';
 import type { FakePlatform } from '@test/fakes/fake-platform';
-import { createSignedInPlatform, pressButton } from '@test/support/accounts';
+import { createSignedInPlatform } from '@test/support/accounts';
+import { pressButton } from '@test/support/interactions';
 
 import { buildReport, openStoredQueue, queueReport, startApp, stubReportServer } from './report-fixtures';
 

@@ -4,8 +4,8 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { getInterruptedForm } from '@/features/reports/queue/interrupted-form';
 import { HOUR_MS } from '@/shared/time/london-time';
 import type { FakePlatform } from '@test/fakes/fake-platform';
-import { createSignedInPlatform, enterText, SESSION } from '@test/support/accounts';
-import { pressButton } from '@test/support/press-button';
+import { createSignedInPlatform, SESSION } from '@test/support/accounts';
+import { enterText, pressButton } from '@test/support/interactions';
 
 import { openStoredQueue, startApp, stubReportServer } from './report-fixtures';
 

@@ -4,7 +4,8 @@ import { ReportQueue } from '@/features/reports/queue/report-queue';
 import type { ScreenParams } from '@/navigation/routes';
 import type { Schema } from '@/shared/api/types';
 import type { FakePlatform } from '@test/fakes/fake-platform';
-import { createSignInStubs, SESSION, settleApp } from '@test/support/accounts';
+import { createSignInStubs, SESSION } from '@test/support/accounts';
+import { settleApp } from '@test/support/interactions';
 import { renderScreen } from '@test/support/render-screen';
 import { stubApi, type RecordedRequest } from '@test/support/stub-api';
 

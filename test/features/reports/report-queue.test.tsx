@@ -6,13 +6,12 @@ import {
   completeSignIn,
   createSignedInPlatform,
   createSignInStubs,
-  pressButton,
   readAllStorage,
-  settleApp,
   UNREGISTERED_PROFILE,
 } from '@test/support/accounts';
 import { advanceTime } from '@test/support/clock';
-import { replyNever, replyWithProblem, type RecordedRequest } from '@test/support/stub-api';
+import { pressButton, settleApp } from '@test/support/interactions';
+import { replyNever, replyWith, replyWithProblem, type RecordedRequest } from '@test/support/stub-api';
 
 import { openStoredQueue, queueReport, startApp, stubReportServer } from './report-fixtures';
 
@@ -119,6 +118,15 @@ test.each([503, 429, 408])('after a %i the report stays pending, and is sent a m
   await settleApp();
 
   expect(screen.getByRole('button', { name: /^Shelter, Submitted/ })).toBeOnTheScreen();
+});
+
+test("a proxy's page with status 200 does not count as delivery", async () => {
+  await queueReport(platform, 'first');
+  server.api.stub({ 'POST /reports': replyWith(200, '<html>Back soon</html>') });
+
+  await startApp(platform, 'More');
+
+  expect([await listQueuedIds(), platform.savedFiles.size]).toEqual([['first'], 1]);
 });
 
 test('"Try now" sends a pending report at once', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
@@ -8,6 +8,7 @@ import { HOUR_MS, MINUTE_MS } from '@/shared/time/london-time';
 import { createFakePlatform, type FakePlatform } from '@test/fakes/fake-platform';
 import { getMapProps, panMap } from '@test/fakes/FakeMapView';
 import { advanceTime, TEST_NOW_MS } from '@test/support/clock';
+import { pressButton } from '@test/support/interactions';
 import { getCurrentRoute } from '@test/support/render';
 import { renderScreen } from '@test/support/render-screen';
 import { stubApi } from '@test/support/stub-api';
@@ -25,11 +26,6 @@ async function startTracking(deviceState: Parameters<typeof createFakePlatform>[
 async function moveTo(platform: FakePlatform, point: Point, accuracyM?: number) {
   platform.setPosition(toCoordinate(point), accuracyM);
   await advanceTime(1);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
 }
 
 afterEach(() => jest.clearAllMocks());

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NativeDateTimePicker } from '@/shared/platform/native/NativeDateTimePicker';
-import { pressButton } from '@test/support/press-button';
+import { pressButton } from '@test/support/interactions';
 import { renderWithProviders } from '@test/support/render';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -29,3 +29,20 @@ test('carries on after a failed write', async () => {
 
   expect(await counter.read()).toBe(2);
 });
+
+test('an update keeps a copy of a value that it cannot read', async () => {
+  await AsyncStorage.setItem('counter', '{"version":3,"value":5}');
+
+  await counter.update(() => 1);
+
+  expect(await AsyncStorage.getItem('unreadable:counter')).toContain('{"version":3,"value":5}');
+});
+
+test('removal also erases the copy of an unreadable value', async () => {
+  await AsyncStorage.setItem('counter', '{"version":3,"value":5}');
+  await counter.update(() => 1);
+
+  await counter.remove();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
 
-import type { CacheEntry } from '@/shared/api/cached-resource';
+import type { CacheEntry, CacheStorage } from '@/shared/api/cached-resource';
 import { defineStoredValue, type StoredValue } from '@/shared/storage/stored-value';
 
 import type { RouteTimetable, Timetables } from '../types';
@@ -54,7 +54,7 @@ async function removeOtherGenerations(generation: string | undefined): Promise<v
 }
 
 /** Stores the timetable as one value per route, because Android cannot read a value above about 2 MB. */
-export function createTimetableStorage(): StoredValue<TimetableEntry> {
+export function createTimetableStorage(): CacheStorage<Timetables> {
   /** Spares each revalidation from parsing or rewriting an unchanged timetable. */
   let loaded: { generation: string; data: Promise<Timetables | undefined> } | undefined;
 
@@ -83,18 +83,5 @@ export function createTimetableStorage(): StoredValue<TimetableEntry> {
     await removeOtherGenerations(generation);
   }
 
-  return {
-    key: MANIFEST.key,
-    read,
-    write,
-    async update(transform) {
-      const entry = transform(await read());
-      await write(entry);
-      return entry;
-    },
-    async remove() {
-      await MANIFEST.remove();
-      await removeOtherGenerations(undefined);
-    },
-  };
+  return { key: MANIFEST.key, read, write };
 }

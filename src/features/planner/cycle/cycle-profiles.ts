@@ -1,5 +1,5 @@
 import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
-import { joinSpokenParts } from '@/shared/text/join-parts';
+import { joinSpokenParts, joinWithAnd } from '@/shared/text/join-parts';
 import { formatDuration, formatSpokenDuration } from '@/shared/time/format-time';
 
 import type { CycleProfile, JourneyOption } from '../types';
@@ -23,8 +23,7 @@ export function findProfileOption(options: JourneyOption[], profile: CycleProfil
 
 /** "Quietest", "Balanced and Quietest", or "Quickest, Balanced and Quietest". */
 export function formatProfileNames({ cycleProfiles = [] }: JourneyOption): string {
-  const labels = cycleProfiles.map((profile) => CYCLE_PROFILES[profile].label);
-  return labels.join(', ').replace(/, (\w+)$/, ' and $1');
+  return joinWithAnd(cycleProfiles.map((profile) => CYCLE_PROFILES[profile].label));
 }
 
 export function getCycleDistanceM(option: JourneyOption): number {

@@ -7,7 +7,7 @@ import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
 import { formatDuration, formatSpokenDuration, formatTime } from '@/shared/time/format-time';
 import { LiveLabel, RouteBadge, Text } from '@/shared/ui';
 
-import { formatPunctuality, formatRideName, getLegRoute } from '../legs';
+import { formatRideName, formatRideStatus, getLegRoute } from '../legs';
 import type { Leg, Step } from '../types';
 import { UnconfirmedAccessLabel } from '../UnconfirmedAccessLabel';
 import { Disclosure } from './Disclosure';
@@ -18,7 +18,8 @@ export function RideDetails({ leg, minutes }: { leg: Leg; minutes: number }) {
   const stopCount = formatCount(stops.length + 1, 'stop');
   const summary = joinParts(stopCount, formatDuration(minutes));
   const headsign = `to ${leg.headsign ?? leg.toName}`;
-  const spokenStatus = leg.isLive ? `live, ${formatPunctuality(leg).replace(' min ', ' minutes ')}` : 'scheduled';
+  const status = formatRideStatus(leg);
+  const spokenStatus = leg.isLive ? `live, ${status.replace(' min ', ' minutes ')}` : status.toLowerCase();
   const stopIds = [leg.fromStopId, ...stops.map((stop) => stop.stopId), leg.toStopId].filter((id) => id !== undefined);
 
   return (
@@ -34,7 +35,7 @@ export function RideDetails({ leg, minutes }: { leg: Leg; minutes: number }) {
           <RouteBadge {...getLegRoute(leg)} />
           <Text className="shrink">{headsign}</Text>
         </View>
-        {leg.isLive ? <LiveLabel text={formatPunctuality(leg)} /> : <Text variant="supporting">Scheduled</Text>}
+        {leg.isLive ? <LiveLabel text={status} /> : <Text variant="supporting">{status}</Text>}
       </View>
       {stops.length === 0 ? (
         <Text variant="supporting">{summary}</Text>
@@ -57,6 +58,7 @@ export function RideDetails({ leg, minutes }: { leg: Leg; minutes: number }) {
         routeNumbers={leg.routeNumber ? [leg.routeNumber] : []}
         stopIds={stopIds}
         at={new Date(leg.start)}
+        until={new Date(leg.end)}
         className="pt-1"
       />
     </View>

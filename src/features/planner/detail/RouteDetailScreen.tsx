@@ -6,17 +6,17 @@ import { formatDistance } from '@/shared/geo/format-distance';
 import { joinParts } from '@/shared/text/join-parts';
 import { formatDuration } from '@/shared/time/format-time';
 import { useNow } from '@/shared/time/useNow';
-import { Button, DurationMeasure, MapPanelLayout, Text } from '@/shared/ui';
+import { Banner, Button, DurationMeasure, MapPanelLayout, Text } from '@/shared/ui';
 
 import { formatProfileNames, getCycleDistanceM } from '../cycle/cycle-profiles';
 import { JourneyMap } from '../JourneyMap';
 import { getShownLegMinutes, isRide } from '../legs';
 import { formatOptionDay, formatOptionSummary, formatTimeRange } from '../option-text';
 import type { JourneyOption, Step } from '../types';
-import { useJourneyOptions } from '../useJourneyOptions';
 import { RideDetails, StreetLegDetails } from './LegDetails';
 import { buildTimeline, type TimelineEntry } from './timeline';
 import { TimelineRow } from './TimelineRow';
+import { useCurrentOption } from './useCurrentOption';
 
 function formatCycleSummary(option: JourneyOption): string {
   return joinParts(
@@ -31,8 +31,7 @@ export function RouteDetailScreen({ route }: ScreenProps<'RouteDetail'>) {
   const navigation = useAppNavigation();
   const nowMs = useNow();
   const [shownStep, setShownStep] = useState<Step>();
-  // Live times follow the results for as long as they still include this journey.
-  const option = useJourneyOptions(request).data?.find(({ id }) => id === chosenOption.id) ?? chosenOption;
+  const { option, isWithdrawn } = useCurrentOption(request, chosenOption);
 
   function renderDetails({ leg, waitMinutes }: TimelineEntry) {
     if (waitMinutes !== undefined)
@@ -71,6 +70,13 @@ export function RouteDetailScreen({ route }: ScreenProps<'RouteDetail'>) {
             : joinParts(formatOptionDay(option, nowMs, nowMs), formatOptionSummary(option))}
         </Text>
       </View>
+      {isWithdrawn && (
+        <Banner
+          isAnnounced
+          message="We no longer suggest this journey. It may have left, or be delayed or cancelled."
+          action={{ label: 'See others', onPress: () => navigation.goBack() }}
+        />
+      )}
       <View>
         {buildTimeline(option.legs).map((entry, index) => (
           <TimelineRow key={index} entry={entry}>

@@ -1,6 +1,7 @@
 import { formatArrivalTime, formatTime } from '@/shared/time/format-time';
+import { countMinutesBetween } from '@/shared/time/london-time';
 
-import { countMinutesBetween, formatLegOrigin, isRide } from '../legs';
+import { formatLegOrigin, isRide } from '../legs';
 import type { Leg } from '../types';
 
 /** A time and a place on the rail, followed by the leg or the wait that starts there. The last entry has neither. */

@@ -27,10 +27,11 @@ interface StopFieldProps {
 
 export function StopField({ catalogue, stop, error, onChange, onSuggest }: StopFieldProps) {
   const { requestStop } = useStopPicker();
-  const { position, isLocating, requestLocation } = useUserLocation();
+  const { position, isRefreshing, requestLocation } = useUserLocation();
   const busStops = catalogue.stops.filter(({ type }) => type === 'bus');
   const [nearest] = position ? findNearestStops(busStops, position, { limit: 1 }) : [];
-  const suggestedStopId = stop ? undefined : nearest?.stop.id;
+  // A suggestion is made once, so it waits for a current fix.
+  const suggestedStopId = stop || isRefreshing ? undefined : nearest?.stop.id;
 
   useEffect(() => {
     if (suggestedStopId) onSuggest(suggestedStopId);
@@ -71,7 +72,7 @@ export function StopField({ catalogue, stop, error, onChange, onSuggest }: StopF
           variant="link"
           icon="locate-outline"
           label="Use the nearest stop"
-          isLoading={isLocating}
+          isLoading={isRefreshing}
           onPress={locateTraveller}
         />
       </Card>

@@ -14,7 +14,6 @@ interface ReportQueueState {
   /** The signed-in account's queue. It is empty while signed out. */
   queue: ReportQueue;
   queuedReports: QueuedReport[];
-  isLoaded: boolean;
   /** The report that is being sent now. */
   sendingReportId: string | undefined;
   /** True if the last attempt to send the oldest pending report failed. */
@@ -37,7 +36,7 @@ export function ReportQueueProvider({ children }: { children: ReactNode }) {
     [files, queryClient],
   );
   const queue = useMemo(() => openQueue(userId), [openQueue, userId]);
-  const { value: queuedReports, isLoaded } = useStoredValue(queue.storage, NO_REPORTS);
+  const { value: queuedReports } = useStoredValue(queue.storage, NO_REPORTS);
   const nextReport = queuedReports.find((report) => !report.refusalMessage);
 
   // Delivery is idempotent, so it can be a query. That pauses it offline, repeats it on reconnection and on return
@@ -63,13 +62,12 @@ export function ReportQueueProvider({ children }: { children: ReactNode }) {
     () => ({
       queue,
       queuedReports,
-      isLoaded,
       sendingReportId: isFetching ? nextReport?.id : undefined,
       hasFailed: isError && !isFetching,
       retryDelivery: () => void refetch(),
       openQueue,
     }),
-    [queue, queuedReports, isLoaded, isFetching, nextReport, isError, refetch, openQueue],
+    [queue, queuedReports, isFetching, nextReport, isError, refetch, openQueue],
   );
   return <ReportQueueContext value={state}>{children}</ReportQueueContext>;
 }

@@ -1,10 +1,8 @@
 import { getElement } from '@/shared/collections/get-element';
+import { joinWithAnd } from '@/shared/text/join-parts';
+import { uppercaseInitial } from '@/shared/text/letter-case';
 import { formatDayAndMonth, formatWeekday } from '@/shared/time/format-time';
 import { getWeekdayIndex, type LocalDate } from '@/shared/time/london-time';
-
-function joinWithAnd(items: string[]): string {
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
-}
 
 function getEnds(items: string[]): [string, string] {
   return [getElement(items, 0), getElement(items, items.length - 1)];
@@ -55,5 +53,5 @@ export function describeRunningDates(runningDates: LocalDate[], allDates: LocalD
   ]
     .filter(Boolean)
     .join(', ');
-  return description.charAt(0).toUpperCase() + description.slice(1);
+  return uppercaseInitial(description);
 }

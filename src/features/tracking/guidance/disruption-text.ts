@@ -1,10 +1,11 @@
 import { formatRideName } from '@/features/planner';
+import { lowercaseInitial } from '@/shared/text/letter-case';
 import { formatTime } from '@/shared/time/format-time';
 
 import type { Disruption } from '../progress/forecast';
 
 export function formatDisruption({ kind, ride: { leg }, departureMs }: Disruption): string {
-  const rideName = `${formatTime(departureMs)} ${formatRideName(leg).replace(/^\w+/, (word) => word.toLowerCase())}`;
+  const rideName = `${formatTime(departureMs)} ${lowercaseInitial(formatRideName(leg))}`;
   switch (kind) {
     case 'cancelled':
       return `The ${rideName} from ${leg.fromName} is cancelled.`;

@@ -3,6 +3,7 @@ import { getElement } from '@/shared/collections/get-element';
 import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
 import { formatCount } from '@/shared/text/format-count';
 import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
+import { lowercaseInitial } from '@/shared/text/letter-case';
 import { formatTime } from '@/shared/time/format-time';
 import { getEpochMs, MINUTE_MS } from '@/shared/time/london-time';
 import type { IconName } from '@/shared/ui';
@@ -41,10 +42,6 @@ function describeDistance(distanceM: number) {
   return distanceM < IMMINENT_DISTANCE_M
     ? { figure: 'Now' }
     : { figure: formatDistance(distanceM), spokenFigure: formatSpokenDistance(distanceM) };
-}
-
-function lowercaseInitial(text: string): string {
-  return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
 /** "the 73", or "the train" for a route with no number. */

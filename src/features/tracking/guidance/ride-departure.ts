@@ -1,10 +1,10 @@
 import { describeDeparture, GRACE_MS } from '@/features/departures';
-import { formatPunctuality, formatRideName, type Leg } from '@/features/planner';
+import { formatRideName, formatRideStatus, type Leg } from '@/features/planner';
 import { formatTime } from '@/shared/time/format-time';
 import { getEpochMs } from '@/shared/time/london-time';
 
 import type { JourneyState } from '../progress/journey-state';
-import { getRideStatus, type RideStatus } from '../progress/ride-status';
+import { getRideStatus } from '../progress/ride-status';
 import type { TrackedLeg } from '../progress/tracked-route';
 
 export interface RideDeparture {
@@ -16,11 +16,6 @@ export interface RideDeparture {
   statusText: string;
   status: 'live' | 'scheduled' | 'cancelled';
   spokenLabel: string;
-}
-
-function formatRideStatus(leg: Leg, { start, isLive }: RideStatus): string {
-  if (isLive) return formatPunctuality({ ...leg, start });
-  return formatTime(start) === formatTime(leg.scheduledStart ?? start) ? 'Scheduled' : 'Last known';
 }
 
 export function describeRideDeparture(ride: TrackedLeg, { statuses, nowMs }: JourneyState): RideDeparture {
@@ -40,7 +35,7 @@ export function describeRideDeparture(ride: TrackedLeg, { statuses, nowMs }: Jou
     },
     nowMs,
   );
-  const statusText = isCancelled ? 'Cancelled' : (dayText ?? formatRideStatus(leg, rideStatus));
+  const statusText = isCancelled ? 'Cancelled' : (dayText ?? formatRideStatus({ ...leg, ...rideStatus }));
   const departure = { leg, description: `to ${destination}`, timeText, statusText, status, spokenLabel };
   if (isCancelled || getEpochMs(rideStatus.start) >= nowMs - GRACE_MS) return departure;
 
