@@ -59,7 +59,7 @@ export function defineRoute<
   Body extends AnySchema = undefined,
   Result extends AnySchema = undefined,
 >(definition: RouteDefinition<RouteAccess, Params, Query, Body, Result>): Route {
-  return definition as Route;
+  return definition;
 }
 
 export function getSuccessStatus(route: Route): number {

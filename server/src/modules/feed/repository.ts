@@ -10,13 +10,13 @@ export function listVisiblePostRows(database: Database, now: Date): Promise<Feed
 
   return publishedPosts
     .selectAll()
-    .where(({ eb, and, or, fn }) => {
-      const isNotice = or([
-        eb(fn('cardinality', ['routeNumbers']), '>', 0),
-        eb(fn('cardinality', ['stopIds']), '>', 0),
+    .where((eb) => {
+      const isNotice = eb.or([
+        eb(eb.fn('cardinality', ['routeNumbers']), '>', 0),
+        eb(eb.fn('cardinality', ['stopIds']), '>', 0),
       ]);
-      const hasNotEnded = or([eb('endsAt', 'is', null), eb('endsAt', '>', now)]);
-      return or([eb('id', 'in', latestPostIds), and([isNotice, hasNotEnded])]);
+      const hasNotEnded = eb.or([eb('endsAt', 'is', null), eb('endsAt', '>', now)]);
+      return eb.or([eb('id', 'in', latestPostIds), eb.and([isNotice, hasNotEnded])]);
     })
     .orderBy('postedAt', 'desc')
     .orderBy('id')
