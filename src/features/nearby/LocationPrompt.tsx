@@ -1,5 +1,5 @@
 import { LOCATION_FAILURE_MESSAGES, type LocationFailure } from '@/shared/location/locate-user';
-import { usePlatform } from '@/shared/platform/PlatformProvider';
+import { usePlatform, useRegion } from '@/shared/platform/PlatformProvider';
 import { StateCard } from '@/shared/ui';
 
 interface LocationPromptProps {
@@ -11,6 +11,7 @@ interface LocationPromptProps {
 /** Asks for a point on the map when the traveller's own position cannot be used. */
 export function LocationPrompt({ failure, onPickPoint, onRequestLocation }: LocationPromptProps) {
   const { openSettings } = usePlatform();
+  const region = useRegion();
   const pickAction = { label: 'Pick a point on the map', onPress: onPickPoint };
   if (failure === 'notAsked') {
     return (
@@ -23,11 +24,12 @@ export function LocationPrompt({ failure, onPickPoint, onRequestLocation }: Loca
       />
     );
   }
+  const reason = LOCATION_FAILURE_MESSAGES[failure];
   return (
     <StateCard
       icon="location-outline"
       title="Where shall we look?"
-      message={LOCATION_FAILURE_MESSAGES[failure]}
+      message={failure === 'outside' ? `${reason}, but you can see the buses anywhere in ${region.name}.` : reason}
       action={pickAction}
       secondaryAction={
         failure === 'denied'

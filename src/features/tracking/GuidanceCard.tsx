@@ -8,6 +8,8 @@ import type { Guidance } from './guidance/guidance';
 import type { RideDeparture } from './guidance/ride-departure';
 
 const SYMBOL_SIZE = 38;
+/** A longer instruction would take three lines at the full size, and hide the map. */
+const MAX_FULL_SIZE_INSTRUCTION_LENGTH = 32;
 
 function DepartureLine({ departure, hasTime }: { departure: RideDeparture; hasTime: boolean }) {
   const { leg, description, status, timeText, statusText } = departure;
@@ -56,7 +58,9 @@ export function GuidanceCard({ guidance }: { guidance: Guidance }) {
             <Text variant="display" className={isStruck ? 'line-through' : undefined}>
               {figure}
             </Text>
-            <Text variant="title">{instruction}</Text>
+            <Text variant={instruction.length > MAX_FULL_SIZE_INSTRUCTION_LENGTH ? 'compactTitle' : 'title'}>
+              {instruction}
+            </Text>
             {stopLabel ? <Text color="foreground-secondary">{stopLabel}</Text> : null}
           </View>
         </View>

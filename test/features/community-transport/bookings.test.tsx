@@ -30,6 +30,17 @@ describe('a new booking', () => {
     expect(request?.body.id).not.toBe(id);
   });
 
+  test('keeps what was entered while the mobility needs are checked', async () => {
+    const { api } = await bookAgain('2027-01-20');
+
+    await pressButton(/^Mobility needs/);
+    expect(screen.getByRole('heading', { name: 'Your details' })).toBeOnTheScreen();
+    await pressButton('Back');
+    await pressButton('Request trip');
+
+    expect(api.getRequests('POST /ct/bookings')[0]?.body.date).toBe('2027-01-20');
+  });
+
   test('a removed return is not sent', async () => {
     const { api } = await bookAgain('2027-01-20');
 

@@ -48,7 +48,7 @@ test('says why the current location cannot be used outside the region', async ()
 
   await pressButton('Find journeys');
 
-  expect(await screen.findByText("You're outside the covered area")).toBeOnTheScreen();
+  expect(await screen.findByText(/^You're outside the covered area\. Choose a place/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'From, Choose a start' })).toBeOnTheScreen();
 });
 
