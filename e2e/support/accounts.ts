@@ -9,11 +9,12 @@ import type { DeviceSettings } from '../../dev/preview/device-settings';
 import { getNowMs } from './clock';
 import { API_URL, INBOX_URL } from './environment';
 import type { AppDriver } from './fixtures';
+import { searchForPlace } from './planner';
 
 /** The development server's login with sample bookings and reports. */
 export const SAMPLE_LOGIN = 'megan@example.com';
 
-export const REGISTRATION = {
+const REGISTRATION = {
   name: 'Rhiannon Okafor',
   phone: '07400 123456',
   homeAddress: '27 Larkspur Terrace',
@@ -90,11 +91,7 @@ export async function fillRegistration(page: Page) {
 
 async function choosePlace(page: Page, fieldLabel: string, placeName: string) {
   await page.getByRole('button', { name: new RegExp(`^${fieldLabel}, `) }).click();
-  await page.getByLabel('Place, street, stop or postcode').fill(placeName);
-  await page
-    .getByRole('button', { name: new RegExp(`^${placeName}`) })
-    .first()
-    .click();
+  await searchForPlace(page, placeName);
 }
 
 /** Fills the open New booking form with a trip to Central Library. */

@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 
 import { joinSpokenParts } from '@/shared/text/join-parts';
-import { formatLongDate, formatShortDate } from '@/shared/time/format-time';
+import { formatLongDate, formatShortDate, formatTimeAndDay } from '@/shared/time/format-time';
 import { Card, StatusPill, Text } from '@/shared/ui';
 
 import type { Booking } from './api';
-import { BOOKING_STATUS_STYLES, formatDeadline, formatPlaceName, formatTripTimes } from './booking-presentation';
+import { BOOKING_STATUS_STYLES, formatPlaceName, formatTripTimes } from './booking-presentation';
 import { canCancelBooking } from './booking-schedule';
 
 export function BookingCard({ booking, nowMs, onPress }: { booking: Booking; nowMs: number; onPress(): void }) {
   const [weekday, day, month] = formatShortDate(booking.date).split(' ');
   const status = BOOKING_STATUS_STYLES[booking.status];
   const title = `To ${formatPlaceName(booking.dropoff)}`;
-  const deadline = canCancelBooking(booking, nowMs) && `Cancel by ${formatDeadline(booking.cancelBy, nowMs)}`;
+  const deadline = canCancelBooking(booking, nowMs) && `Cancel by ${formatTimeAndDay(booking.cancelBy, nowMs)}`;
 
   return (
     <Card

@@ -5,7 +5,7 @@ import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { getErrorMessage } from '@/shared/api/api-error';
 import { usePlatform } from '@/shared/platform/PlatformProvider';
 import { formatCount } from '@/shared/text/format-count';
-import { formatLongDate } from '@/shared/time/format-time';
+import { formatLongDate, formatTimeAndDay } from '@/shared/time/format-time';
 import { useNow } from '@/shared/time/useNow';
 import {
   Banner,
@@ -25,7 +25,7 @@ import {
 } from '@/shared/ui';
 
 import { cancelBooking, type Booking } from './api';
-import { BOOKING_MESSAGES, BOOKING_STATUS_STYLES, formatDeadline } from './booking-presentation';
+import { BOOKING_MESSAGES, BOOKING_STATUS_STYLES } from './booking-presentation';
 import { canCancelBooking, isOpenBooking, isUpcomingBooking } from './booking-schedule';
 import { useBookingMutation } from './useBookingMutation';
 
@@ -120,7 +120,7 @@ function BookingActions({ booking, onRefused }: { booking: Booking; onRefused():
   const { requestConfirmation } = usePlatform();
   const nowMs = useNow();
   const cancellation = useBookingMutation(cancelBooking);
-  const deadline = formatDeadline(booking.cancelBy, nowMs);
+  const deadline = formatTimeAndDay(booking.cancelBy, nowMs);
   const isCancellable = canCancelBooking(booking, nowMs);
 
   async function confirmCancellation() {

@@ -12,10 +12,10 @@ import {
   Screen,
   ScreenHeader,
   Section,
+  StaleBanner,
   StateCard,
   useUpdatedStamp,
 } from '@/shared/ui';
-import { StaleBanner } from '@/shared/ui/StaleBanner';
 
 import type { Booking } from './api';
 import { groupBookings } from './booking-schedule';

@@ -7,12 +7,14 @@ import uuid from 'react-native-uuid';
 import { SignInGate, useAccountResource, useRequireSession } from '@/features/account';
 import { openInTab, useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { getErrorMessage } from '@/shared/api/api-error';
+import { formatTimeAndDay } from '@/shared/time/format-time';
 import { getLondonDate } from '@/shared/time/london-time';
 import { useNow } from '@/shared/time/useNow';
 import {
   Banner,
   Button,
   Card,
+  FormErrorSummary,
   ListRow,
   playSuccessHaptic,
   Screen,
@@ -21,11 +23,10 @@ import {
   Text,
   useDiscardConfirmation,
 } from '@/shared/ui';
-import { FormErrorSummary } from '@/shared/ui/FormErrorSummary';
 
 import { createBooking } from './api';
 import { bookingFormSchema, createBookingDefaults } from './booking-form';
-import { BOOKING_MESSAGES, formatDeadline } from './booking-presentation';
+import { BOOKING_MESSAGES } from './booking-presentation';
 import { computeCancellationDeadlineMs } from './booking-schedule';
 import { BookingFields } from './BookingFields';
 import { ProfileView } from './ProfileView';
@@ -68,7 +69,7 @@ function RegistrationRedirect() {
 function CancellationNotice({ date, nowMs }: { date: string; nowMs: number }) {
   if (date <= getLondonDate(nowMs)) return null;
   const deadlineMs = computeCancellationDeadlineMs(date);
-  const deadline = formatDeadline(deadlineMs, nowMs);
+  const deadline = formatTimeAndDay(deadlineMs, nowMs);
   return nowMs < deadlineMs ? (
     <Text variant="supporting" className="text-center">
       You can cancel until {deadline}

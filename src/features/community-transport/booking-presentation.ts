@@ -3,8 +3,6 @@ import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import type { Schema } from '@/shared/api/types';
 import { formatCount } from '@/shared/text/format-count';
 import { joinParts } from '@/shared/text/join-parts';
-import { formatInlineDate, formatTime } from '@/shared/time/format-time';
-import { getLondonDate, type Instant } from '@/shared/time/london-time';
 import type { Tone } from '@/shared/ui';
 
 import type { Booking } from './api';
@@ -40,9 +38,4 @@ export function formatPlaceName(place: Schema<'BookingPlace'>): string {
 /** "Pick-up 07:50 · return 17:15". */
 export function formatTripTimes({ outboundTime, returnTime }: Booking): string {
   return joinParts(`Pick-up ${outboundTime}`, returnTime ? `return ${returnTime}` : 'one way');
-}
-
-/** "17:00 tomorrow" or "17:00 Wed 13 Jan". */
-export function formatDeadline(deadline: Instant, nowMs: number): string {
-  return `${formatTime(deadline)} ${formatInlineDate(getLondonDate(deadline), nowMs)}`;
 }

@@ -1,13 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import {
-  toJourneyPoint,
-  usePlacePicker,
-  useSavedPlacePicker,
-  useSavedPlaces,
-  type PlaceChoice,
-} from '@/features/places';
-import { openTab, useAppNavigation } from '@/navigation/routes';
+import { usePlacePicker, useSavedPlacePicker, useSavedPlaces, type PlaceChoice } from '@/features/places';
 import { SHADOWS } from '@/shared/theme/metrics';
 import { Icon, IconButton, Text, showToast } from '@/shared/ui';
 
@@ -17,24 +10,19 @@ const SHORTCUTS = [
 ] as const;
 
 /** "Where to?", with shortcuts that plan to Home and Work, or ask for them the first time. */
-export function DestinationBar() {
-  const navigation = useAppNavigation();
+export function DestinationBar({ onPlanTo }: { onPlanTo(destination: PlaceChoice): void }) {
   const { requestPlace } = usePlacePicker();
   const savedPlaces = useSavedPlaces();
   const chooseSavedPlace = useSavedPlacePicker();
 
-  function planTo(place: PlaceChoice) {
-    openTab(navigation, 'Plan', { to: toJourneyPoint(place), shouldSubmit: true });
-  }
-
   async function searchDestination() {
     const place = await requestPlace({ title: 'Where to?', hasCurrentLocation: false });
-    if (place) planTo(place);
+    if (place) onPlanTo(place);
   }
 
   async function openShortcut({ kind, savedMessage, icon }: (typeof SHORTCUTS)[number]) {
     const savedPlace = savedPlaces[kind];
-    if (savedPlace) return planTo(savedPlace);
+    if (savedPlace) return onPlanTo(savedPlace);
     if (await chooseSavedPlace(kind)) showToast(savedMessage, { icon });
   }
 

@@ -3,6 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { VehicleSheet } from '@/features/car-club';
+import { toTripParams } from '@/features/departures';
+import { toJourneyPoint } from '@/features/places';
 import { openTab, useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import type { Coordinate } from '@/shared/geo/coordinate';
 import { useUserLocation } from '@/shared/location/useUserLocation';
@@ -94,7 +96,9 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
       />
       {!selectedPin && (
         <View className="absolute inset-x-0 gap-1" style={[overlayStyles.passThrough, { top: insets.top + 12 }]}>
-          <DestinationBar />
+          <DestinationBar
+            onPlanTo={(place) => openTab(navigation, 'Plan', { to: toJourneyPoint(place), shouldSubmit: true })}
+          />
           <LayerChips hiddenKinds={content.hiddenKinds} onToggle={content.toggleLayer} />
           <MapStatusBanner isCarLayerShown={!content.hiddenKinds.includes('car')} />
         </View>
@@ -103,6 +107,10 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
       {selectedStop && (
         <StopSheet
           stop={selectedStop}
+          onDeparturePress={(departure) => navigation.navigate('Trip', toTripParams(departure))}
+          onPlan={(endpoints) => openTab(navigation, 'Plan', endpoints)}
+          onTimetablePress={() => navigation.navigate('StopTimetable', { stopId: selectedStop.id })}
+          onReportPress={() => navigation.navigate('ReportDamage', { stopId: selectedStop.id })}
           eyebrow={formatEyebrow(selectedStop.type, selectedStop, position)}
           {...sheetProps}
         />

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { StopDepartures, toTripParams } from '@/features/departures';
+import { StopDepartures, type Departure } from '@/features/departures';
 import { Notices } from '@/features/feed';
 import { StarButton, formatStopDirection, formatStopLabel, listStopRoutes, useStops } from '@/features/stops';
-import { openTab, useAppNavigation } from '@/navigation/routes';
 import type { Schema } from '@/shared/api/types';
 import { Button, Section, Sheet, type SheetProps } from '@/shared/ui';
 
@@ -17,22 +16,21 @@ const MAX_HEIGHT_FRACTION = 0.78;
 
 interface StopSheetProps extends Pick<SheetProps, 'eyebrow' | 'onClose' | 'onHeightChange'> {
   stop: Schema<'Stop'>;
+  onDeparturePress(departure: Departure): void;
+  onPlan(endpoints: Partial<Record<'from' | 'to', Schema<'JourneyPoint'>>>): void;
+  onTimetablePress(): void;
+  onReportPress(): void;
 }
 
 /** The sheet of a bus stop, a station or a Park & Ride site. */
-export function StopSheet({ stop, ...sheetProps }: StopSheetProps) {
-  const navigation = useAppNavigation();
+export function StopSheet(props: StopSheetProps) {
+  const { stop, onDeparturePress, onPlan, onTimetablePress, onReportPress, ...sheetProps } = props;
   const { data: catalogue } = useStops();
   const routes = catalogue ? listStopRoutes(catalogue, stop) : [];
   const hasDepartures = stop.type !== 'parkride' || stop.boardingStopIds.length > 0;
-  const stopParams = { stopId: stop.id };
-  const point = { label: formatStopLabel(stop), lat: stop.lat, lon: stop.lon, ...stopParams };
+  const point = { label: formatStopLabel(stop), lat: stop.lat, lon: stop.lon, stopId: stop.id };
   const departures = (
-    <StopDepartures
-      stop={stop}
-      limit={DEPARTURE_COUNTS[stop.type]}
-      onDeparturePress={(departure) => navigation.navigate('Trip', toTripParams(departure))}
-    />
+    <StopDepartures stop={stop} limit={DEPARTURE_COUNTS[stop.type]} onDeparturePress={onDeparturePress} />
   );
 
   return (
@@ -56,24 +54,18 @@ export function StopSheet({ stop, ...sheetProps }: StopSheetProps) {
             label="Plan from here"
             variant={stop.type === 'bus' ? 'primary' : 'secondary'}
             className="grow"
-            onPress={() => openTab(navigation, 'Plan', { from: point })}
+            onPress={() => onPlan({ from: point })}
           />
           <Button
             label="Plan to here"
             variant={stop.type === 'bus' ? 'secondary' : 'primary'}
             className="grow"
-            onPress={() => openTab(navigation, 'Plan', { to: point })}
+            onPress={() => onPlan({ to: point })}
           />
         </View>
         <View className="flex-row flex-wrap gap-x-2">
           {hasDepartures && (
-            <Button
-              label="Timetable"
-              icon="time-outline"
-              variant="quiet"
-              className="grow"
-              onPress={() => navigation.navigate('StopTimetable', stopParams)}
-            />
+            <Button label="Timetable" icon="time-outline" variant="quiet" className="grow" onPress={onTimetablePress} />
           )}
           {stop.type === 'bus' && (
             <Button
@@ -81,7 +73,7 @@ export function StopSheet({ stop, ...sheetProps }: StopSheetProps) {
               icon="construct-outline"
               variant="quiet"
               className="grow"
-              onPress={() => navigation.navigate('ReportDamage', stopParams)}
+              onPress={onReportPress}
             />
           )}
         </View>

@@ -16,6 +16,7 @@ import {
   Card,
   ChipGroup,
   Field,
+  FormErrorSummary,
   FormTextField,
   playSuccessHaptic,
   QueryView,
@@ -24,7 +25,6 @@ import {
   SkeletonRows,
   useDiscardConfirmation,
 } from '@/shared/ui';
-import { FormErrorSummary } from '@/shared/ui/FormErrorSummary';
 
 import type { QueuedReport, ReportDraft } from '../queue/report-queue';
 import { useReportQueue } from '../queue/ReportQueueProvider';

@@ -1,8 +1,16 @@
 import { SignInGate } from '@/features/account';
 import { useAppNavigation } from '@/navigation/routes';
 import { useNow } from '@/shared/time/useNow';
-import { Button, QueryView, RefreshButton, Screen, ScreenHeader, StateCard, useUpdatedStamp } from '@/shared/ui';
-import { StaleBanner } from '@/shared/ui/StaleBanner';
+import {
+  Button,
+  QueryView,
+  RefreshButton,
+  Screen,
+  ScreenHeader,
+  StaleBanner,
+  StateCard,
+  useUpdatedStamp,
+} from '@/shared/ui';
 
 import { useReportQueue } from '../queue/ReportQueueProvider';
 import { DeliveryBanner } from './DeliveryBanner';
