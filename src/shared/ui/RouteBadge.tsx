@@ -14,7 +14,7 @@ export function RouteBadge({ number, color, mode = 'bus' }: RouteBadgeProps) {
   const textColor = getRouteTextColor(backgroundColor);
   return (
     <View
-      className="min-h-7 min-w-[42px] max-w-32 items-center justify-center rounded-badge px-2"
+      className="min-h-7 min-w-[42px] max-w-32 items-center justify-center rounded-badge px-1.5"
       style={{ backgroundColor }}
     >
       {number ? (
