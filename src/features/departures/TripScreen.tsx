@@ -93,7 +93,7 @@ function TripCard({ trip, stopPosition }: { trip: TripDetail; stopPosition: numb
           {formatVehicleName(trip)}
         </Text>
         {punctuality ? (
-          <LiveLabel text={joinParts('Live', punctuality)} />
+          <LiveLabel text={joinParts('Live', punctuality.toLowerCase())} />
         ) : (
           <Text variant="supporting" color={trip.isCancelled ? 'error' : undefined}>
             {trip.isCancelled ? 'Cancelled' : 'Scheduled'}
