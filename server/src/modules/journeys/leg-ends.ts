@@ -1,4 +1,5 @@
 import type { Coordinate } from '../../geo/index.js';
+import { formatInstant } from '../../routing/transit/calendar.js';
 import type { Leg } from './schemas.js';
 import type { TransitRegion } from './transit-planner.js';
 
@@ -29,10 +30,6 @@ export function formatLegEnd({ name, stopLabel }: LegEnd): string {
   return addsToName ? `${name} (${stopLabel})` : name;
 }
 
-export function formatEpochSeconds(epochSeconds: number): string {
-  return new Date(epochSeconds * 1000).toISOString();
-}
-
 export function buildLegEndFields(from: LegEnd, to: LegEnd, times: { departureTime: number; arrivalTime: number }) {
   return {
     fromName: from.name,
@@ -41,7 +38,7 @@ export function buildLegEndFields(from: LegEnd, to: LegEnd, times: { departureTi
     toStopId: to.stopId,
     fromStopLabel: from.stopLabel,
     toStopLabel: to.stopLabel,
-    start: formatEpochSeconds(times.departureTime),
-    end: formatEpochSeconds(times.arrivalTime),
+    start: formatInstant(times.departureTime),
+    end: formatInstant(times.arrivalTime),
   } satisfies Partial<Leg>;
 }

@@ -1,10 +1,11 @@
 import { roundDegrees } from '../../geo/index.js';
 import type { LatLon } from '../../routing/street/route-line.js';
+import { formatInstant } from '../../routing/transit/calendar.js';
 import type { RideLeg } from '../../routing/transit/journey.js';
 import { getLiveTrip, type LiveUpdates } from '../../routing/transit/live-updates.js';
 import type { PatternGeometry } from '../../routing/transit/pattern-geometry.js';
 import { getArrivalTime, getDepartureTime, getHeadsign, type TimetableRoute } from '../../routing/transit/timetable.js';
-import { buildLegEndFields, describeStop, formatEpochSeconds, formatLegEnd, type LegEnd } from './leg-ends.js';
+import { buildLegEndFields, describeStop, formatLegEnd, type LegEnd } from './leg-ends.js';
 import type { Leg, Step } from './schemas.js';
 import type { TransitRegion } from './transit-planner.js';
 
@@ -60,8 +61,8 @@ export function buildRideLeg(input: RideLegInput): Leg {
     tripId: trip.id,
     serviceDate: ride.serviceDate,
     headsign,
-    scheduledStart: formatEpochSeconds(serviceDateOrigin + getDepartureTime(timetable, trip, boardingPosition)),
-    scheduledEnd: formatEpochSeconds(serviceDateOrigin + getArrivalTime(timetable, trip, alightingPosition)),
+    scheduledStart: formatInstant(serviceDateOrigin + getDepartureTime(timetable, trip, boardingPosition)),
+    scheduledEnd: formatInstant(serviceDateOrigin + getArrivalTime(timetable, trip, alightingPosition)),
     isLive: [boardingPosition, alightingPosition].some((position) => liveTrip?.stopStatuses[position] === 'live'),
     staysAboard: ride.staysAboard,
     isAccessibilityUnconfirmed:
@@ -122,7 +123,7 @@ function listIntermediateStops(
       lat,
       lon,
       polylineIndex,
-      time: formatEpochSeconds(ride.serviceDateOrigin + departureTime),
+      time: formatInstant(ride.serviceDateOrigin + departureTime),
     });
   }
   return stops;

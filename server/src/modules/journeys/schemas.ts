@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateTimeSchema, latitudeSchema, longitudeSchema } from '../../http/schemas.js';
 
-export const cycleProfileSchema = z.enum(['quickest', 'quietest', 'balanced']).meta({ id: 'CycleProfile' });
+const cycleProfileSchema = z.enum(['quickest', 'quietest', 'balanced']).meta({ id: 'CycleProfile' });
 
 const journeyPointSchema = z
   .object({
@@ -149,10 +149,8 @@ export const journeyResponseSchema = z
   })
   .meta({ id: 'JourneyResponse' });
 
-export type CycleProfile = z.infer<typeof cycleProfileSchema>;
 export type JourneyPoint = z.infer<typeof journeyPointSchema>;
 export type JourneyRequest = z.infer<typeof journeyRequestSchema>;
-export type Maneuver = z.infer<typeof maneuverSchema>;
 export type Step = z.infer<typeof stepSchema>;
 export type Leg = z.infer<typeof legSchema>;
 export type JourneyOption = z.infer<typeof journeyOptionSchema>;

@@ -1,9 +1,10 @@
 import { getOrInsert } from '../../collections/maps.js';
 import type { StreetPath } from '../../routing/street/street-path.js';
 import { findWalkPath } from '../../routing/street/walking.js';
+import { formatInstant } from '../../routing/transit/calendar.js';
 import type { Journey, JourneyLeg, WalkLeg } from '../../routing/transit/journey.js';
 import type { LiveUpdates } from '../../routing/transit/live-updates.js';
-import { buildLegEndFields, describeStop, formatEpochSeconds, formatLegEnd, type LegEnd } from './leg-ends.js';
+import { buildLegEndFields, describeStop, formatLegEnd, type LegEnd } from './leg-ends.js';
 import { getWalkProfile } from './mobility.js';
 import { buildRideLeg } from './ride-leg.js';
 import type { JourneyOption, JourneyPoint, JourneyRequest, Leg, Step } from './schemas.js';
@@ -31,8 +32,8 @@ export class TransitOptionBuilder {
       id: createOptionId(journey),
       // The app shows departures rounded down and arrivals rounded up, and the duration must agree with them.
       durationMin: Math.ceil(journey.arrivalTime / 60) - Math.floor(journey.departureTime / 60),
-      departAt: formatEpochSeconds(journey.departureTime),
-      arriveAt: formatEpochSeconds(journey.arrivalTime),
+      departAt: formatInstant(journey.departureTime),
+      arriveAt: formatInstant(journey.arrivalTime),
       changes: Math.max(0, journey.rideCount - 1),
       walkM: journey.walkM,
       distanceM: legs.reduce((total, leg) => total + leg.distanceM, 0),

@@ -1,10 +1,11 @@
-import { getOrInsert } from '../../collections/maps.js';
+import { memoizeByObject } from '../../collections/maps.js';
 import { computeDistanceM } from '../../geo/index.js';
 import { createRuleError } from '../../http/problem.js';
 import type { Region } from '../../region/region.js';
 import { findWalkPath, type WalkProfile } from '../../routing/street/walking.js';
 import type { StopWalk } from '../../routing/transit/routing-rules.js';
 import { estimateWalkM, mergeWalks, StopWalkFinder } from '../../routing/transit/stop-walks.js';
+import { getStopIndexesById } from '../../routing/transit/timetable.js';
 import { TransitRouter } from '../../routing/transit/transit-router.js';
 import type { JourneyPoint } from './schemas.js';
 
@@ -16,17 +17,12 @@ const RURAL_ACCESS_RADIUS_M = 2500;
 const MIN_ACCESS_STOP_COUNT = 4;
 const MAX_DIRECT_WALK_M = 3200;
 
-const plannersByRegion = new WeakMap<TransitRegion, TransitPlanner>();
-
-export function getTransitPlanner(region: TransitRegion): TransitPlanner {
-  return getOrInsert(plannersByRegion, region, () => new TransitPlanner(region));
-}
+export const getTransitPlanner = memoizeByObject((region: TransitRegion) => new TransitPlanner(region));
 
 /** A region's router, and the walks that join a request's points to it. */
-export class TransitPlanner {
+class TransitPlanner {
   readonly router: TransitRouter;
   private readonly walkFinders: Record<WalkProfile, StopWalkFinder>;
-  private readonly stopIndexesById: Map<string, number>;
 
   constructor(private readonly region: TransitRegion) {
     const { timetable, streetGraph, transitLinks } = region;
@@ -35,7 +31,6 @@ export class TransitPlanner {
       walk: new StopWalkFinder(timetable, streetGraph, transitLinks.walkTargets.walk),
       stepFree: new StopWalkFinder(timetable, streetGraph, transitLinks.walkTargets.stepFree),
     };
-    this.stopIndexesById = new Map(timetable.stops.map((stop, stopIndex) => [stop.id, stopIndex]));
   }
 
   /** Returns the walks between `point` and the stops around it. Its own stop, or its station's platforms, are 0 m away. */
@@ -64,7 +59,8 @@ export class TransitPlanner {
     const stop = this.region.stopsById.get(stopId);
     // The stops that serve a Park & Ride site are a walk away from it, like any others.
     if (stop?.type === 'parkride') return [];
-    const stopIndexes = (stop?.boardingStopIds ?? [stopId]).flatMap((id) => this.stopIndexesById.get(id) ?? []);
+    const stopIndexesById = getStopIndexesById(this.region.timetable);
+    const stopIndexes = (stop?.boardingStopIds ?? [stopId]).flatMap((id) => stopIndexesById.get(id) ?? []);
     if (!stop && stopIndexes.length === 0)
       throw createRuleError(`${field}.stopId`, 'unknown_stop', `${field}.stopId is not a known stop`);
     return stopIndexes;

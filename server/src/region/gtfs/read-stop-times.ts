@@ -1,9 +1,9 @@
+import { Int32List } from '../../collections/int32-list.js';
 import { getOrInsert } from '../../collections/maps.js';
 import { NO_INDEX } from '../../routing/transit/timetable.js';
 import { tidyName } from '../tidy-name.js';
 import { cacheLastResult } from './cache-last-result.js';
 import type { GtfsFeed } from './gtfs-feed.js';
-import { Int32List } from './int32-list.js';
 import type { FeedTrip } from './read-trips.js';
 
 export interface StopTime {

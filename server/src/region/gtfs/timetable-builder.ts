@@ -1,3 +1,4 @@
+import { Int32List } from '../../collections/int32-list.js';
 import { getOrInsert } from '../../collections/maps.js';
 import { NO_INDEX, type Pattern, type Timetable, type Trip } from '../../routing/transit/timetable.js';
 import { RegionFileError } from '../region-file-error.js';
@@ -5,7 +6,6 @@ import { removeStationSuffix } from '../tidy-name.js';
 import type { GtfsFeed } from './gtfs-feed.js';
 import { hasImpossibleTimes } from './impossible-times.js';
 import { inferDirections } from './infer-directions.js';
-import { Int32List } from './int32-list.js';
 import type { ReportTrip } from './order-stop-times.js';
 import { MAX_STOP_TIME_COUNT, type StopTime } from './read-stop-times.js';
 import type { FeedTrip } from './read-trips.js';

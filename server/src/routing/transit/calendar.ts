@@ -53,12 +53,6 @@ export function isServiceActive(service: Service, serviceDate: ServiceDate): boo
   return period.weekdays[getWeekdayIndex(serviceDate)] && !service.removedDates.has(serviceDate);
 }
 
-/** Returns the dates on which `service` runs among the `dayCount` dates that start at `firstDate`. */
-export function listActiveDates(service: Service, firstDate: ServiceDate, dayCount: number): ServiceDate[] {
-  const dates = Array.from({ length: dayCount }, (_, dayIndex) => addDays(firstDate, dayIndex));
-  return dates.filter((date) => isServiceActive(service, date));
-}
-
 /** Returns the first date on or after `firstDate` on which `service` runs. */
 export function findNextActiveDate(service: Service, firstDate: ServiceDate): ServiceDate | undefined {
   const lastDate = findLastActiveDate(service);

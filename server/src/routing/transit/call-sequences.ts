@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../collections/maps.js';
 import type { LiveTrip } from './live-updates.js';
 import { findNodeIndex, type StopNodes } from './stop-nodes.js';
 import type { Timetable } from './timetable.js';
@@ -22,14 +23,8 @@ export function buildCallSequences(timetable: Timetable, stopNodes: StopNodes): 
     const canBoard = pattern.canBoard.with(-1, false);
     const canAlight = pattern.canAlight.with(0, false);
     const content = [nodes, canBoard, canAlight].join();
-    const sequence = sequencesByContent.get(content) ?? {
-      key: `${sequencesByContent.size}`,
-      nodes,
-      canBoard,
-      canAlight,
-    };
-    sequencesByContent.set(content, sequence);
-    return sequence;
+    const key = `${sequencesByContent.size}`;
+    return getOrInsert(sequencesByContent, content, () => ({ key, nodes, canBoard, canAlight }));
   }
 
   const patternSequences = timetable.patterns.map((_, patternIndex) => internSequence(patternIndex));

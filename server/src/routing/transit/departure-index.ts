@@ -1,4 +1,4 @@
-import { computeFirstIndexes } from './grouping.js';
+import { computeFirstIndexes } from '../../collections/first-indexes.js';
 import { getDeparture, type Line } from './lines.js';
 
 /** Every departure that can be boarded, by node and then by time. The last three arrays are parallel. */

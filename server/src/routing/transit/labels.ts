@@ -1,4 +1,4 @@
-import { IndexSet } from './index-set.js';
+import { IndexSet } from '../../collections/index-set.js';
 import type { Network } from './network.js';
 
 /** Later than any network time, with room to add a duration without overflow. */

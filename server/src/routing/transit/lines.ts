@@ -1,3 +1,4 @@
+import { groupByKey } from '../../collections/maps.js';
 import type { CallSequence } from './call-sequences.js';
 import { getStartTime, type Run } from './runs.js';
 
@@ -23,13 +24,7 @@ export function getDeparture(line: Line, runIndex: number, position: number): nu
 }
 
 export function buildLines(runs: Run[], origin: number): Line[] {
-  const runsByCalls = new Map<string, Run[]>();
-  for (const run of runs) {
-    const key = run.map((datedTrip) => datedTrip.calls.key).join();
-    const group = runsByCalls.get(key);
-    if (group) group.push(run);
-    else runsByCalls.set(key, [run]);
-  }
+  const runsByCalls = groupByKey(runs, (run) => run.map((datedTrip) => datedTrip.calls.key).join());
   return [...runsByCalls.values()].flatMap((group) => {
     const line = createLine(
       group.sort((a, b) => getStartTime(a[0]) - getStartTime(b[0])),

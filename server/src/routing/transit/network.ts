@@ -1,5 +1,5 @@
+import { computeFirstIndexes } from '../../collections/first-indexes.js';
 import { buildDepartureIndex, type DepartureIndex } from './departure-index.js';
-import { computeFirstIndexes } from './grouping.js';
 import { buildLines, reverseLine, type Line } from './lines.js';
 import type { SearchDirection } from './routing-rules.js';
 import type { Run } from './runs.js';

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, type Coordinate } from '../../geo/index.js';
+import { computeNearestFraction, getLonScale, METRES_PER_DEGREE, type Coordinate } from '../../geo/index.js';
 
 /** The point of a shape where a stop is served. */
 export interface ShapeMatch extends Coordinate {
@@ -18,7 +18,7 @@ export function matchStopsToShape(stops: Coordinate[], shape: Float32Array): Sha
   const costs = new Float64Array(segmentCount);
   const choicesByStop = stops.map((stop) => {
     const choices = new Int32Array(segmentCount);
-    const lonScale = getLonScale(stop);
+    const lonScale = getLonScale(stop.lat);
     let bestCost = Infinity;
     let bestSegment = 0;
     for (let segmentIndex = 0; segmentIndex < segmentCount; segmentIndex++) {
@@ -36,13 +36,9 @@ export function matchStopsToShape(stops: Coordinate[], shape: Float32Array): Sha
   const matches: ShapeMatch[] = [];
   for (let index = stops.length - 1, segmentIndex = segmentCount - 1; index >= 0; index--) {
     segmentIndex = choicesByStop[index][segmentIndex];
-    matches.push(projectOntoSegment(stops[index], getLonScale(stops[index]), shape, segmentIndex));
+    matches.push(projectOntoSegment(stops[index], getLonScale(stops[index].lat), shape, segmentIndex));
   }
   return matches.reverse();
-}
-
-function getLonScale({ lat }: Coordinate): number {
-  return Math.cos((lat * Math.PI) / 180);
 }
 
 function projectOntoSegment(stop: Coordinate, lonScale: number, shape: Float32Array, segmentIndex: number): ShapeMatch {
@@ -52,9 +48,7 @@ function projectOntoSegment(stop: Coordinate, lonScale: number, shape: Float32Ar
   const segmentX = (shape[2 * segmentIndex + 3] - startLon) * lonScale;
   const stopY = stop.lat - startLat;
   const stopX = (stop.lon - startLon) * lonScale;
-  const squaredLength = segmentX ** 2 + segmentY ** 2;
-  const fraction =
-    squaredLength === 0 ? 0 : Math.max(0, Math.min(1, (stopX * segmentX + stopY * segmentY) / squaredLength));
+  const fraction = computeNearestFraction(stopX, stopY, segmentX, segmentY);
   return {
     lat: startLat + fraction * segmentY,
     lon: startLon + (fraction * segmentX) / lonScale,

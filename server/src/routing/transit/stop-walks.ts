@@ -1,5 +1,5 @@
 import KDBush from 'kdbush';
-import { computeDistanceM, METRES_PER_DEGREE, type Coordinate } from '../../geo/index.js';
+import { computeBoundsAround, computeDistanceM, type Coordinate } from '../../geo/index.js';
 import { findNearestSnap } from '../street/snapping.js';
 import type { StreetGraph } from '../street/street-graph.js';
 import { MAX_SNAP_DISTANCE_M } from '../street/street-path.js';
@@ -79,10 +79,8 @@ export class StopWalkFinder {
     });
   }
 
-  private listStopsAround({ lat, lon }: Coordinate): number[] {
-    const latRadius = MAX_STRAIGHT_WALK_M / METRES_PER_DEGREE;
-    const lonRadius = latRadius / Math.cos((lat * Math.PI) / 180);
-    return this.stopTree.range(lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius);
+  private listStopsAround(coordinate: Coordinate): number[] {
+    return this.stopTree.range(...computeBoundsAround(coordinate, MAX_STRAIGHT_WALK_M));
   }
 }
 

@@ -1,5 +1,6 @@
+import { computeFirstIndexes } from '../../collections/first-indexes.js';
+import { getOrInsert } from '../../collections/maps.js';
 import { computeDistanceM } from '../../geo/index.js';
-import { computeFirstIndexes } from './grouping.js';
 import { computeWalkSeconds } from './routing-rules.js';
 import type { Footpaths, Mobility, RoutingRules, SearchDirection } from './routing-rules.js';
 import { listRuleStops, type StopNode, type StopNodes } from './stop-nodes.js';
@@ -89,7 +90,7 @@ function groupRulesByStopPair(timetable: Timetable): Map<number, TransferRule[]>
   for (const rule of sortedRules) {
     for (const fromStop of ruleStops[rule.fromStopIndex]) {
       for (const toStop of ruleStops[rule.toStopIndex]) {
-        rulesByStopPair[fromStop].set(toStop, [...(rulesByStopPair[fromStop].get(toStop) ?? []), rule]);
+        getOrInsert(rulesByStopPair[fromStop], toStop, () => []).push(rule);
       }
     }
   }

@@ -9,7 +9,7 @@ test("prepares the router for today's searches in both directions", async ({ onT
   onTestFinished(close);
   const prepare = vi.spyOn(getTransitPlanner(context.regionStore.getRegion()).router, 'prepare');
 
-  await prepareTransitRouter.run(context);
+  await prepareTransitRouter(context);
 
   const time = Date.parse(NOW) / 1000;
   expect(prepare.mock.calls).toMatchObject([[{ direction: 'forward', time }], [{ direction: 'backward', time }]]);
@@ -19,5 +19,5 @@ test('does not fail before the first import', async ({ onTestFinished }) => {
   const { context, close } = await startTestServer();
   onTestFinished(close);
 
-  await expect(prepareTransitRouter.run(context)).resolves.toBeUndefined();
+  await expect(prepareTransitRouter(context)).resolves.toBeUndefined();
 });
