@@ -50,6 +50,16 @@ test('"5 min" is "Due" at once after 4 minutes in the background, although the n
   expect(screen.getByText('Due')).toBeOnTheScreen();
 });
 
+test('a departure leaves the board over a minute after its time, although the network hangs', async () => {
+  const api = stubApi({ 'GET /departures': { departures: [buildDeparture('08:43:00'), buildDeparture('08:55:00')] } });
+  await renderBoard();
+  api.stub({ 'GET /departures': replyNever });
+
+  await returnFromBackground(2.5 * 60_000);
+
+  expect(screen.getByRole('button')).toHaveTextContent(/08:55/);
+});
+
 test('a response over 5 minutes old gives way to the timetable', async () => {
   const api = stubApi({ 'GET /departures': LIVE_BOARD, 'GET /timetables': TIMETABLES });
   await renderBoard();

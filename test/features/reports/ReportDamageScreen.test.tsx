@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '@test/fakes/fake-platform';
 import { createSignedInPlatform } from '@test/support/accounts';
 import { advanceTime } from '@test/support/clock';
-import { enterText, pressButton } from '@test/support/interactions';
+import { enterText, pressButton, settleApp } from '@test/support/interactions';
 import { getCurrentRoute } from '@test/support/render';
 
 import { startApp, stubReportServer } from './report-fixtures';
@@ -84,6 +84,36 @@ test('a complete report is sent and leads to My reports', async () => {
   expect([...server.reports.values()]).toMatchObject([
     { stopId: 'north', category: 'timetableCase', description: 'The cover is cracked.', pendingUpload: false },
   ]);
+});
+
+test.each([
+  [9, 0],
+  [10, 1],
+  [500, 1],
+  [501, 0],
+])('a description of %i characters sends %i reports', async (characterCount, expectedCount) => {
+  await openForm();
+  await fillForm();
+  await enterText('Describe it', 'x'.repeat(characterCount));
+
+  await pressButton('Send report');
+
+  expect(server.reports.size).toBe(expectedCount);
+});
+
+test('a double tap in the stop picker closes only the picker', async () => {
+  await openForm();
+  await pressButton('Change stop');
+  const button = screen.getByRole('button', { name: 'Use this stop' });
+
+  // Both taps arrive before the next render, as they do while the screen slides away.
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await settleApp();
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ReportDamage' });
 });
 
 test('a failure to save is shown and keeps the input', async () => {
