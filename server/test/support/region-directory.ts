@@ -2,7 +2,6 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { afterAll } from 'vitest';
 import yazl from 'yazl';
 
 /** File contents by relative path. `undefined` omits a default file. */
@@ -98,7 +97,10 @@ export function createZip(files: Files): Promise<Buffer> {
 }
 
 const temporaryDirectories: string[] = [];
-afterAll(() => Promise.all(temporaryDirectories.map((directory) => rm(directory, { recursive: true }))));
+
+export async function removeTemporaryDirectories(): Promise<void> {
+  for (const directory of temporaryDirectories.splice(0)) await rm(directory, { recursive: true });
+}
 
 /** Writes `files` to a new directory, which is removed after the test file's last test. */
 export async function writeDirectory(files: Files): Promise<string> {
