@@ -46,6 +46,8 @@ async function captureSettledFrame(page: Page, filePath: string) {
   let previousFrame: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
     await page.waitForTimeout(350);
+    // Inside the loop, because a screen can mount its map, or move it, after the first attempt.
+    if (await page.getByTestId('map').filter({ visible: true }).count()) await waitForMap(page);
     const frame = await page.screenshot({ path: filePath });
     if (previousFrame?.equals(frame)) return;
     previousFrame = frame;
@@ -64,7 +66,6 @@ export async function captureScreen(page: Page, name: string) {
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     if (!SELECTED_VARIANT_NAMES.includes(variantName)) continue;
     await applyVariant(page, variant);
-    if (await page.getByTestId('map').filter({ visible: true }).count()) await waitForMap(page);
     await captureSettledFrame(page, path.join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`));
     expect.soft(await listAccessibilityViolations(page), `axe violations on ${name}.${variantName}`).toEqual([]);
   }

@@ -53,7 +53,6 @@ export function CarClubScreen() {
 
   return (
     <MapPanelLayout
-      restingFraction={0.52}
       renderMap={(padding) => (
         <MapView
           accessibilityLabel="Map of car club cars"

@@ -8,6 +8,8 @@ import { useBottomInset } from './Screen';
 import { SHEET_ACCESSIBILITY_PROPS, SheetBackground, SheetHandle } from './sheet-parts';
 
 const COLLAPSED_HEIGHT = 120;
+/** The map keeps its own margin around what it fits, and that margin may lie under the header's buttons. */
+const HEADER_OVERLAP = 24;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 
@@ -28,7 +30,7 @@ export function MapPanelLayout({
   renderMap,
   headerTrailing,
   footer,
-  restingFraction = 0.56,
+  restingFraction = 0.52,
   children,
 }: MapPanelLayoutProps) {
   const insets = useSafeAreaInsets();
@@ -65,7 +67,10 @@ export function MapPanelLayout({
         className="flex-1 overflow-hidden"
         onLayout={(event) => event.nativeEvent.layout.height > 0 && setAreaHeight(event.nativeEvent.layout.height)}
       >
-        {renderMap({ top: headerHeight, bottom: snapIndex < RESTING_INDEX ? COLLAPSED_HEIGHT : restingHeight })}
+        {renderMap({
+          top: headerHeight - HEADER_OVERLAP,
+          bottom: snapIndex < RESTING_INDEX ? COLLAPSED_HEIGHT : restingHeight,
+        })}
         <FloatingHeader>{headerTrailing}</FloatingHeader>
         <BottomSheet
           ref={sheetRef}
