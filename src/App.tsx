@@ -19,6 +19,7 @@ import type { RegionBundle } from './shared/map/region-bundle';
 import type { Platform } from './shared/platform/platform';
 import { ThemeScope } from './shared/theme/ThemeScope';
 import { useAppFonts } from './shared/theme/useAppFonts';
+import { DeferredMount } from './shared/ui/Deferred';
 import { SheetHost } from './shared/ui/SheetHost';
 
 interface AppProps {
@@ -74,15 +75,17 @@ function LoadedApp({ platform, navigationProps }: AppProps) {
   if (regionLoad.error) throw regionLoad.error;
   if (!regionLoad.region || !areFontsLoaded) return null;
   return (
-    <SharedProviders platform={platform} region={regionLoad.region} queryClient={queryClient}>
-      <FeatureProviders>
-        <NavigationContainer {...navigationProps} theme={navigationTheme} onReady={SplashScreen.hide}>
-          <SheetHost>
-            <AppNavigator />
-          </SheetHost>
-        </NavigationContainer>
-      </FeatureProviders>
-    </SharedProviders>
+    <DeferredMount>
+      <SharedProviders platform={platform} region={regionLoad.region} queryClient={queryClient}>
+        <FeatureProviders>
+          <NavigationContainer {...navigationProps} theme={navigationTheme} onReady={SplashScreen.hide}>
+            <SheetHost>
+              <AppNavigator />
+            </SheetHost>
+          </NavigationContainer>
+        </FeatureProviders>
+      </SharedProviders>
+    </DeferredMount>
   );
 }
 

@@ -38,15 +38,20 @@ export function BrowserMapAdapter(props: MapAdapterProps) {
   useEffect(() => {
     const container = containerRef.current;
     if (!container) return;
-    const createdMap = createBrowserMap(container, { ...options, viewport: viewportRef.current }, (map) =>
-      setReady({ map, options }),
-    );
-    createdMap.on('click', (event) => handleClick(event));
-    createdMap.on('movestart', (event) => handleMoveStart(event));
-    createdMap.on('moveend', (event) => handleMoveEnd(event));
+    let createdMap: Map | undefined;
+    // In a task of its own, so that the profile does not charge the map's start-up to the app's render.
+    const timer = setTimeout(() => {
+      createdMap = createBrowserMap(container, { ...options, viewport: viewportRef.current }, (map) =>
+        setReady({ map, options }),
+      );
+      createdMap.on('click', (event) => handleClick(event));
+      createdMap.on('movestart', (event) => handleMoveStart(event));
+      createdMap.on('moveend', (event) => handleMoveEnd(event));
+    });
     return () => {
       setReady(undefined);
-      createdMap.remove();
+      clearTimeout(timer);
+      createdMap?.remove();
     };
   }, [options]);
 

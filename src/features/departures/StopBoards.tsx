@@ -6,7 +6,7 @@ import { DOMAIN_RULES } from '@/shared/api/generated/domain-rules';
 import { computeDistanceM, type Coordinate } from '@/shared/geo/coordinate';
 import { formatDistance, formatSpokenDistance } from '@/shared/geo/format-distance';
 import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
-import { Card, Divider, QueryView, SkeletonRows, Text } from '@/shared/ui';
+import { Card, DeferredUpdates, Divider, QueryView, SkeletonRows, Text } from '@/shared/ui';
 
 import { DepartureList } from './DepartureList';
 import { FallbackBanner } from './FallbackBanner';
@@ -60,9 +60,11 @@ function StopBoardBatch({ stops, origin, startMs, hasFallbackBanner, onStopPress
   return (
     <>
       {hasFallbackBanner && <FallbackBanner query={query} />}
-      <QueryView query={query} skeleton={cards} failed={{ title: 'Departures unavailable' }}>
-        {() => cards}
-      </QueryView>
+      <DeferredUpdates>
+        <QueryView query={query} skeleton={cards} failed={{ title: 'Departures unavailable' }}>
+          {() => cards}
+        </QueryView>
+      </DeferredUpdates>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { formatCount } from '@/shared/text/format-count';
 import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
 import type { ColorToken } from '@/shared/theme/palette';
 import {
+  DeferredUpdates,
   DividedList,
   ListRow,
   QueryView,
@@ -79,27 +80,29 @@ export function SearchResults({ text, position, onChoose, onChooseOnMap }: Searc
       {savedMatches.map((place) => (
         <PlaceRow key={place.id} place={place} trailing={null} onPress={() => onChoose(place)} />
       ))}
-      <QueryView
-        query={{ ...query, data }}
-        skeleton={<SkeletonRows rowCount={5} label="Searching" />}
-        failed={{ title: "Search isn't available" }}
-        offline={{ message: 'Search needs a signal. Your saved places and the map still work.', action: mapAction }}
-      >
-        {(results) =>
-          results.length > 0 ? (
-            <DividedList>{results.map(renderResult)}</DividedList>
-          ) : (
-            savedMatches.length === 0 && (
-              <StateCard
-                icon="search-outline"
-                title="No places found"
-                message={`We only search inside ${region.name}. Try a street, a stop or a postcode.`}
-                action={mapAction}
-              />
+      <DeferredUpdates>
+        <QueryView
+          query={{ ...query, data }}
+          skeleton={<SkeletonRows rowCount={5} label="Searching" />}
+          failed={{ title: "Search isn't available" }}
+          offline={{ message: 'Search needs a signal. Your saved places and the map still work.', action: mapAction }}
+        >
+          {(results) =>
+            results.length > 0 ? (
+              <DividedList>{results.map(renderResult)}</DividedList>
+            ) : (
+              savedMatches.length === 0 && (
+                <StateCard
+                  icon="search-outline"
+                  title="No places found"
+                  message={`We only search inside ${region.name}. Try a street, a stop or a postcode.`}
+                  action={mapAction}
+                />
+              )
             )
-          )
-        }
-      </QueryView>
+          }
+        </QueryView>
+      </DeferredUpdates>
     </DividedList>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatVehicleName, type RouteTimetable } from '@/features/departures';
@@ -14,7 +15,11 @@ interface SearchResultRowProps {
   onStopPress(stop: Stop): void;
 }
 
-export function SearchResultRow({ item, onRoutePress, onStopPress }: SearchResultRowProps) {
+export const SearchResultRow = memo(function SearchResultRow({
+  item,
+  onRoutePress,
+  onStopPress,
+}: SearchResultRowProps) {
   if (item.type === 'heading') {
     return (
       <View className="pt-3">
@@ -32,7 +37,7 @@ export function SearchResultRow({ item, onRoutePress, onStopPress }: SearchResul
       <Divider />
     </>
   );
-}
+});
 
 function RouteRow({ route, onPress }: { route: RouteTimetable; onPress(route: RouteTimetable): void }) {
   const description = formatRouteDescription(route);

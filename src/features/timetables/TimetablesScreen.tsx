@@ -1,7 +1,13 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { StopBoards, toTripParams, useRefreshLiveData, useTimetables } from '@/features/departures';
+import {
+  StopBoards,
+  toTripParams,
+  useRefreshLiveData,
+  useTimetables,
+  type RouteTimetable,
+} from '@/features/departures';
 import { useStarredStops, useStops, type Stop } from '@/features/stops';
 import { useAppNavigation } from '@/navigation/routes';
 import { useIsOnline } from '@/shared/api/useIsOnline';
@@ -35,7 +41,11 @@ export function TimetablesScreen() {
 
   const refresh = () => Promise.all([query.refetch(), stopsQuery.refetch(), refreshLiveData()]);
   const { refreshControl } = useRefreshControl(refresh);
-  const openStop = (stop: Stop) => navigation.navigate('StopTimetable', { stopId: stop.id });
+  const openStop = useCallback((stop: Stop) => navigation.navigate('StopTimetable', { stopId: stop.id }), [navigation]);
+  const openRoute = useCallback(
+    (route: RouteTimetable) => navigation.navigate('RouteTimetable', { routeId: route.id }),
+    [navigation],
+  );
 
   const header = (
     <View className="gap-3 pt-1">
@@ -87,13 +97,8 @@ export function TimetablesScreen() {
         data={items}
         keyExtractor={(item) => `${item.type} ${item.id}`}
         windowSize={5}
-        renderItem={({ item }) => (
-          <SearchResultRow
-            item={item}
-            onRoutePress={(route) => navigation.navigate('RouteTimetable', { routeId: route.id })}
-            onStopPress={openStop}
-          />
-        )}
+        maxToRenderPerBatch={4}
+        renderItem={({ item }) => <SearchResultRow item={item} onRoutePress={openRoute} onStopPress={openStop} />}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         keyboardShouldPersistTaps="handled"

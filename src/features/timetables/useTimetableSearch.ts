@@ -29,17 +29,20 @@ export function useTimetableSearch(routes: RouteTimetable[] | undefined, query: 
   const stops = useStops().data?.stops;
   const deferredQuery = useDeferredValue(query.replace(/^\s*(route|bus)\s+(?=\S*\d)/i, '').trim());
   const sortedRoutes = useMemo(() => sortRoutes(routes ?? []), [routes]);
+  const isSearching = deferredQuery !== '';
+  // The index is built for the first search, so that opening the tab does not wait for it.
   const searchRoutes = useMemo(
     () =>
+      isSearching &&
       createTextSearch(sortedRoutes, (route) => ({
         title: route.number,
         detail: [formatRouteDescription(route), route.operator, ...listHeadsigns(route)].join(' '),
       })),
-    [sortedRoutes],
+    [isSearching, sortedRoutes],
   );
 
   return useMemo(() => {
-    if (!deferredQuery) return buildRouteSections(sortedRoutes);
+    if (!searchRoutes) return buildRouteSections(sortedRoutes);
 
     const matchingRoutes = searchRoutes(deferredQuery);
     const numberedRoutes = matchingRoutes.filter((route) =>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 /** The current epoch milliseconds, refreshed every `intervalMs` and at once on return to the foreground. */
@@ -7,7 +7,8 @@ export function useNow(intervalMs = 10_000): number {
 
   useEffect(() => {
     const refreshNow = () => setNowMs(Date.now());
-    const timer = setInterval(refreshNow, intervalMs);
+    // A tick renders every mounted screen that shows a time, so it must not block a gesture.
+    const timer = setInterval(() => startTransition(refreshNow), intervalMs);
     const subscription = AppState.addEventListener('change', refreshNow);
     return () => {
       clearInterval(timer);

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { joinClassNames } from './class-names';
+import { DeferredMount } from './Deferred';
 import { useRefreshControl } from './useRefreshControl';
 
 const CONTENT_BOTTOM_PADDING = 24;
@@ -55,11 +56,13 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, scrollR
             onContentSizeChange={(_, height) => setContentHeight(height)}
           >
             <View className="gap-3 px-5 pt-1" style={{ paddingBottom: CONTENT_BOTTOM_PADDING }}>
-              {children}
+              <DeferredMount>{children}</DeferredMount>
             </View>
           </ScrollView>
         ) : (
-          <View className="flex-1">{children}</View>
+          <View className="flex-1">
+            <DeferredMount>{children}</DeferredMount>
+          </View>
         )}
         {footer ? (
           <View

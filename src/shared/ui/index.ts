@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './DateTimeFields';
+export * from './Deferred';
 export * from './Field';
 export * from './FormErrorSummary';
 export * from './Header';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { openTab, useAppNavigation } from '@/navigation/routes';
 import { getErrorMessage, isClientError } from '@/shared/api/api-error';
-import { Card, QueryView, Skeleton, SkeletonBlock, StateCard } from '@/shared/ui';
+import { Card, DeferredMount, QueryView, Skeleton, SkeletonBlock, StateCard } from '@/shared/ui';
 
 import type { JourneyOption, JourneyRequest } from '../types';
 import type { JourneyOptionsQuery } from '../useJourneyOptions';
@@ -67,7 +67,7 @@ export function OptionStates({ query, request, children }: OptionStatesProps) {
     >
       {(options) =>
         options.length > 0 ? (
-          children(options)
+          <DeferredMount fallback={<OptionsSkeleton />}>{children(options)}</DeferredMount>
         ) : (
           <StateCard
             icon="trail-sign-outline"

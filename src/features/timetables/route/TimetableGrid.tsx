@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 import Animated, {
   clamp,
@@ -60,8 +60,9 @@ export function TimetableGrid({
   );
   const cornerStyle = useAnimatedStyle(() => ({ transform: [{ translateY: headerOffset.get() }] }));
 
-  const startRow = Math.max(topBlock - 1, 0) * ROW_BLOCK_SIZE;
-  const endRow = (topBlock + 1) * ROW_BLOCK_SIZE + metrics.visibleRowCount;
+  const deferredTopBlock = useDeferredValue(topBlock);
+  const startRow = Math.max(deferredTopBlock - 1, 0) * ROW_BLOCK_SIZE;
+  const endRow = (deferredTopBlock + 1) * ROW_BLOCK_SIZE + metrics.visibleRowCount;
   const initialColumnIndex = Math.max(
     Math.min(nextColumnIndex - (metrics.visibleColumnCount > 2 ? 1 : 0), columns.length - metrics.visibleColumnCount),
     0,
