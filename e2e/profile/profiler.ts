@@ -30,8 +30,6 @@ export const test = base.extend<{ measureFlow: MeasureFlow }>({
     await use(async (name, runFlow) => {
       const tracePath = testInfo.outputPath(`${name.toLowerCase().replace(/\W+/g, '-')}.json`);
       await browser.startTracing(page, { path: tracePath, categories: TRACE_CATEGORIES });
-      // The sampler starts in a long task of its own.
-      await page.evaluate(() => new Promise(requestAnimationFrame));
       await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
       const startMs = performance.now();
       await runFlow();

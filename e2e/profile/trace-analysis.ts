@@ -1,83 +1,58 @@
 /** Finds the CPU time of the app's own code in each task of a Chromium trace. */
 import type { SourceMap } from 'node:module';
 
-export const TRACE_CATEGORIES = ['disabled-by-default-devtools.timeline', 'disabled-by-default-v8.cpu_profiler'];
+/** Stack sampling is left out because it can double a task's time. */
+export const TRACE_CATEGORIES = ['devtools.timeline', 'disabled-by-default-devtools.timeline', 'v8.execute'];
 
-/** The browser's map, and Metro's module loader, under which the bundle starts up. */
-const EXCLUDED_SOURCE = /\/(maplibre-gl|pmtiles)\/|\/(polyfills|metro-require)\/require\.js$/;
-
-interface ProfileNode {
-  id: number;
-  parent?: number;
-  callFrame: { functionName: string; url?: string; lineNumber: number; columnNumber: number };
-}
+const MAP_SOURCE = /\/(maplibre-gl|pmtiles|dev\/adapters\/map)\//;
+const SCRIPT_EVENT_NAMES = ['FunctionCall', 'RunMicrotasks', 'EvaluateScript'];
 
 /** Times are in microseconds. `dur` is wall time and `tdur` is the thread's CPU time. */
 export interface TraceEvent {
   name: string;
-  id?: string;
   pid: number;
   tid: number;
   ts: number;
   dur?: number;
   tdur?: number;
-  args: {
-    data?: { startTime?: number; cpuProfile?: { nodes?: ProfileNode[]; samples?: number[] }; timeDeltas?: number[] };
-  };
+  args: { data?: { url?: string; lineNumber?: number; columnNumber?: number } };
 }
 
-/** `browser` also covers Playwright's injected scripts. */
-type StackOwner = 'app' | 'excluded' | 'browser';
-
-interface Sample {
-  timestampUs: number;
-  isApp: boolean;
+function containsEvent(parent: TraceEvent, child: TraceEvent): boolean {
+  const isSameThread = parent.pid === child.pid && parent.tid === child.tid;
+  return isSameThread && parent !== child && child.ts >= parent.ts && child.ts < parent.ts + (parent.dur ?? 0);
 }
 
-function classifyStack({ callFrame }: ProfileNode, callerOwner: StackOwner, sourceMap: SourceMap): StackOwner {
-  if (callerOwner === 'excluded' || !callFrame.url?.endsWith('/preview.js')) return callerOwner;
-  const entry = sourceMap.findEntry(callFrame.lineNumber, callFrame.columnNumber);
-  return 'originalSource' in entry && EXCLUDED_SOURCE.test(entry.originalSource) ? 'excluded' : 'app';
+/** False for the bundle's start-up, the browser's map and Playwright's scripts. */
+function isAppCall({ name, args: { data } }: TraceEvent, sourceMap: SourceMap): boolean {
+  if (name !== 'FunctionCall' || !data?.url?.endsWith('/preview.js')) return false;
+  const entry = sourceMap.findEntry((data.lineNumber ?? 1) - 1, (data.columnNumber ?? 1) - 1);
+  return 'originalSource' in entry && !MAP_SOURCE.test(entry.originalSource);
 }
 
-function listSamples(events: TraceEvent[], profile: TraceEvent, sourceMap: SourceMap): Sample[] {
-  const chunks = events.filter(
-    ({ name, id, pid }) => name === 'ProfileChunk' && id === profile.id && pid === profile.pid,
-  );
-  const ownersByNodeId = new Map<number | undefined, StackOwner>();
-  const samples: Sample[] = [];
-  let timestampUs = profile.args.data?.startTime ?? profile.ts;
-  let garbageCollectorNodeId: number | undefined;
-
-  for (const { cpuProfile, timeDeltas = [] } of chunks.map(({ args }) => args.data ?? {})) {
-    for (const node of cpuProfile?.nodes ?? []) {
-      ownersByNodeId.set(node.id, classifyStack(node, ownersByNodeId.get(node.parent) ?? 'browser', sourceMap));
-      if (node.callFrame.functionName === '(garbage collector)') garbageCollectorNodeId = node.id;
-    }
-    for (const [index, nodeId] of (cpuProfile?.samples ?? []).entries()) {
-      timestampUs += timeDeltas[index] ?? 0;
-      // A garbage collection has no stack, and is charged to the code that it interrupted.
-      const isApp = nodeId === garbageCollectorNodeId ? samples.at(-1)?.isApp : ownersByNodeId.get(nodeId) === 'app';
-      samples.push({ timestampUs, isApp: isApp ?? false });
-    }
+/** `scripts` are those of one task, in order of start time. */
+function sumAppTimeMs(scripts: TraceEvent[], sourceMap: SourceMap): number {
+  let totalMs = 0;
+  let isApp = false;
+  for (const script of scripts.filter((child) => !scripts.some((parent) => containsEvent(parent, child)))) {
+    // Promise jobs name no function, so they are the app's if they follow a call to it or contain one.
+    if (script.name === 'RunMicrotasks')
+      isApp ||= scripts.some((call) => containsEvent(script, call) && isAppCall(call, sourceMap));
+    else isApp = isAppCall(script, sourceMap);
+    if (isApp) totalMs += (script.tdur ?? 0) / 1000;
   }
-  return samples;
+  return totalMs;
 }
 
-/** For each task, its CPU time in milliseconds multiplied by the share of its stack samples that are the app's. */
+/** The CPU time of the app's own code in each task of at least 1 ms. */
 export function listAppTaskDurationsMs(events: TraceEvent[], sourceMap: SourceMap): number[] {
+  const scripts = events.filter(({ name }) => SCRIPT_EVENT_NAMES.includes(name)).sort((a, b) => a.ts - b.ts);
   return events
-    .filter(({ name }) => name === 'Profile')
-    .flatMap((profile) => {
-      const samples = listSamples(events, profile, sourceMap);
-      if (!samples.some(({ isApp }) => isApp)) return [];
-      return events
-        .filter(({ name, pid, tid }) => name === 'RunTask' && pid === profile.pid && tid === profile.tid)
-        .filter(({ tdur = 0 }) => tdur >= 1000)
-        .map(({ ts, dur = 0, tdur = 0 }) => {
-          const taskSamples = samples.filter(({ timestampUs }) => timestampUs >= ts && timestampUs <= ts + dur);
-          const appShare = taskSamples.filter(({ isApp }) => isApp).length / Math.max(taskSamples.length, 1);
-          return (tdur / 1000) * appShare;
-        });
-    });
+    .filter(({ name, tdur = 0 }) => name === 'RunTask' && tdur >= 1000)
+    .map((task) =>
+      sumAppTimeMs(
+        scripts.filter((script) => containsEvent(task, script)),
+        sourceMap,
+      ),
+    );
 }
