@@ -76,7 +76,12 @@ function RegistrationForm({ profile, nextScreen }: { profile: Schema<'UserProfil
 
   return (
     <Screen
-      header={<ScreenHeader title={isEditing ? 'Your details' : 'Register'} subtitle="For community transport" />}
+      header={
+        <ScreenHeader
+          title={isEditing ? 'Your details' : 'Register'}
+          subtitle={nextScreen && !isEditing ? 'Just once, then you can book your trip' : 'For community transport'}
+        />
+      }
       footer={
         <>
           {error && <Banner tone="error" message={getErrorMessage(error)} />}
@@ -84,7 +89,6 @@ function RegistrationForm({ profile, nextScreen }: { profile: Schema<'UserProfil
         </>
       }
     >
-      {nextScreen && !isEditing && <Banner tone="info" message="Register once, then you can book your trip." />}
       <View className="gap-4">
         <FormTextField
           control={control}

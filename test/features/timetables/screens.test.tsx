@@ -201,7 +201,7 @@ describe('stop view', () => {
   test('a day with no departures names the next running date', async () => {
     await renderStop();
     press('50', 'radio');
-    expect(screen.getByText('The next are on Wednesday 1 September.')).toBeOnTheScreen();
+    expect(screen.getByText('The next ones are on Wednesday 1 September.')).toBeOnTheScreen();
   });
 
   test('a starred stop has its next departures on the Timetables tab after a restart', async () => {

@@ -39,13 +39,13 @@ function ReportList() {
   const nowMs = useNow();
   const updatedStamp = useUpdatedStamp(query.updatedAtMs);
   const pendingCount = items.filter(({ status }) => status === 'pending').length;
-  const reportAction = { label: 'Report damage', onPress: () => navigation.navigate('ReportDamage') };
 
   return (
     <Screen
       header={
         <ScreenHeader title={TITLE} subtitle={updatedStamp} trailing={<RefreshButton onRefresh={query.refetch} />} />
       }
+      footer={<Button icon="add" label="Report damage" onPress={() => navigation.navigate('ReportDamage')} />}
       onRefresh={query.refetch}
     >
       {pendingCount > 0 ? (
@@ -65,17 +65,14 @@ function ReportList() {
       <QueryView
         query={query}
         failed={{ title: "Your reports didn't load" }}
-        offline={{ message: 'Reports you have sent will load when you have a signal.', action: reportAction }}
+        offline={{ message: 'Reports you have sent will load when you have a signal.' }}
       >
         {() =>
-          items.length > 0 ? (
-            <Button variant="secondary" icon="add" {...reportAction} />
-          ) : (
+          items.length === 0 && (
             <StateCard
               icon="construct-outline"
               title="No reports yet"
               message="Seen a broken shelter, sign or light at a stop? Tell the council."
-              action={reportAction}
             />
           )
         }

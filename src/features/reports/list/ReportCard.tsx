@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { formatCount } from '@/shared/text/format-count';
-import { joinParts, joinSpokenParts } from '@/shared/text/join-parts';
+import { joinSpokenParts } from '@/shared/text/join-parts';
 import { formatDateTime, formatDayAndMonth } from '@/shared/time/format-time';
 import { DAY_MS, getLondonDate } from '@/shared/time/london-time';
 import { Card, StatusPill, Text } from '@/shared/ui';
@@ -10,7 +10,6 @@ import { CATEGORY_LABELS } from '../report-categories';
 import { ReportPhoto } from '../ReportPhoto';
 import { STATUS_STYLES, type ItemStatus, type ReportItem } from './report-items';
 
-const NO_BREAK_SPACE = '\u00a0';
 const PROGRESS_STEPS: ItemStatus[] = ['submitted', 'acknowledged', 'scheduled', 'resolved'];
 
 function ProgressBar({ status }: { status: ItemStatus }) {
@@ -65,14 +64,15 @@ export function ReportCard({ item, isSending, nowMs, onPress }: ReportCardProps)
     >
       <View className="flex-row items-center gap-3">
         <ReportPhoto source={item.photos[0]?.thumbnail} className="h-14 w-14 rounded-tile" />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="strong" className="shrink">
               {title}
             </Text>
             <StatusPill {...status} />
           </View>
-          <Text variant="supporting">{joinParts(item.stopName, date.replaceAll(' ', NO_BREAK_SPACE))}</Text>
+          <Text variant="supporting">{item.stopName}</Text>
+          <Text variant="supporting">{date}</Text>
         </View>
       </View>
       {description ? (

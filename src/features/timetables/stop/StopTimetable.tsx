@@ -122,10 +122,10 @@ function NoDepartures({
     <View className="px-5 pt-2">
       <StateCard
         icon="calendar-outline"
-        title="No departures this day"
+        title="No departures"
         message={
           nextDate
-            ? `The next are on ${formatLongDate(nextDate)}.`
+            ? `The next ones are on ${formatLongDate(nextDate)}.`
             : 'Nothing later is timetabled to leave from here. Try a stop close by.'
         }
         action={
