@@ -20,6 +20,13 @@ test('a stored timetable is read back after a restart', async () => {
   expect(await readAfterRestart()).toEqual(buildEntry('v1', '5', '9'));
 });
 
+test('a timetable of several batches is read back with its routes in order', async () => {
+  jest.useRealTimers();
+  const entry = buildEntry('v1', ...Array.from({ length: 100 }, (_, index) => String(index)));
+  await createTimetableStorage().write(entry);
+  expect(await readAfterRestart()).toEqual(entry);
+});
+
 test("a new timetable leaves one value per route and none of the previous one's", async () => {
   await createTimetableStorage().write(buildEntry('v1', '5', '9', '10'));
   await createTimetableStorage().write(buildEntry('v2', '5', '9'));

@@ -9,6 +9,7 @@ import type { RouteTimetable, Timetables } from '../types';
 
 const FORMAT_VERSION = 1;
 const ROUTE_KEY_PREFIX = 'cache:timetable-route:';
+const ROUTE_BATCH_SIZE = 40;
 
 type TimetableEntry = CacheEntry<Timetables>;
 
@@ -39,9 +40,23 @@ function getRouteValue(generation: string, routeIndex: number): StoredValue<Rout
   });
 }
 
+/** Maps `items` a batch at a time, and lets the app handle input and render between batches. */
+async function mapInBatches<Item, Result>(
+  items: Item[],
+  mapItem: (item: Item, index: number) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += ROUTE_BATCH_SIZE) {
+    if (startIndex > 0) await new Promise<void>((resolve) => setTimeout(resolve));
+    const batch = items.slice(startIndex, startIndex + ROUTE_BATCH_SIZE);
+    results.push(...(await Promise.all(batch.map((item, offset) => mapItem(item, startIndex + offset)))));
+  }
+  return results;
+}
+
 async function readTimetables({ generation, routeCount, calendar }: Manifest): Promise<Timetables | undefined> {
-  const routes = await Promise.all(
-    Array.from({ length: routeCount }, (_, index) => getRouteValue(generation, index).read()),
+  const routes = await mapInBatches(Array.from({ length: routeCount }), (_, index) =>
+    getRouteValue(generation, index).read(),
   );
   return routes.every((route) => route !== undefined) ? { calendar, routes } : undefined;
 }
@@ -72,7 +87,7 @@ export function createTimetableStorage(): CacheStorage<Timetables> {
     // An interrupted download may have left values that would use up the space.
     await removeOtherGenerations(loaded?.generation ?? (await MANIFEST.read().catch(() => undefined))?.generation);
     const generation = uuid.v4();
-    await Promise.all(data.routes.map((route, index) => getRouteValue(generation, index).write(route)));
+    await mapInBatches(data.routes, (route, index) => getRouteValue(generation, index).write(route));
     return generation;
   }
 
