@@ -2,10 +2,17 @@
 import type { SourceMap } from 'node:module';
 
 /** Stack sampling is left out because it can double a task's time. */
-export const TRACE_CATEGORIES = ['devtools.timeline', 'disabled-by-default-devtools.timeline', 'v8.execute'];
+export const TRACE_CATEGORIES = [
+  'devtools.timeline',
+  'disabled-by-default-devtools.timeline',
+  'v8.execute',
+  'disabled-by-default-v8.compile',
+];
 
 const MAP_SOURCE = /\/(maplibre-gl|pmtiles|dev\/adapters\/map)\//;
 const SCRIPT_EVENT_NAMES = ['FunctionCall', 'RunMicrotasks', 'EvaluateScript'];
+/** V8 compiles each function of the bundle at its first call, whereas a phone's bundle is already bytecode. */
+const COMPILATION_EVENT_NAME = 'V8.CompileCode';
 
 /** Times are in microseconds. `dur` is wall time and `tdur` is the thread's CPU time. */
 export interface TraceEvent {
@@ -30,29 +37,34 @@ function isAppCall({ name, args: { data } }: TraceEvent, sourceMap: SourceMap): 
   return 'originalSource' in entry && !MAP_SOURCE.test(entry.originalSource);
 }
 
-/** `scripts` are those of one task, in order of start time. */
-function sumAppTimeMs(scripts: TraceEvent[], sourceMap: SourceMap): number {
-  let totalMs = 0;
+function sumCpuTimeMs(events: TraceEvent[]): number {
+  return events.reduce((sumMs, { tdur = 0 }) => sumMs + tdur / 1000, 0);
+}
+
+/** `scripts` are those of one task, in order of start time. The result has no nested script. */
+function selectAppScripts(scripts: TraceEvent[], sourceMap: SourceMap): TraceEvent[] {
+  const appScripts: TraceEvent[] = [];
   let isApp = false;
   for (const script of scripts.filter((child) => !scripts.some((parent) => containsEvent(parent, child)))) {
     // Promise jobs name no function, so they are the app's if they follow a call to it or contain one.
     if (script.name === 'RunMicrotasks')
       isApp ||= scripts.some((call) => containsEvent(script, call) && isAppCall(call, sourceMap));
     else isApp = isAppCall(script, sourceMap);
-    if (isApp) totalMs += (script.tdur ?? 0) / 1000;
+    if (isApp) appScripts.push(script);
   }
-  return totalMs;
+  return appScripts;
 }
 
 /** The CPU time of the app's own code in each task of at least 1 ms. */
 export function listAppTaskDurationsMs(events: TraceEvent[], sourceMap: SourceMap): number[] {
   const scripts = events.filter(({ name }) => SCRIPT_EVENT_NAMES.includes(name)).sort((a, b) => a.ts - b.ts);
+  const compilations = events.filter(({ name }) => name === COMPILATION_EVENT_NAME);
   return events
     .filter(({ name, tdur = 0 }) => name === 'RunTask' && tdur >= 1000)
-    .map((task) =>
-      sumAppTimeMs(
-        scripts.filter((script) => containsEvent(task, script)),
-        sourceMap,
-      ),
-    );
+    .map((task) => {
+      const taskScripts = scripts.filter((script) => containsEvent(task, script));
+      const appScripts = selectAppScripts(taskScripts, sourceMap);
+      const appCompilations = compilations.filter((event) => appScripts.some((script) => containsEvent(script, event)));
+      return sumCpuTimeMs(appScripts) - sumCpuTimeMs(appCompilations);
+    });
 }
