@@ -12,8 +12,11 @@ export function formatTimeChoice({ when, whenType }: RequestTime, nowMs: number)
   return `${whenType === 'arrive' ? 'Arrive by' : 'Depart'} ${formatTimeOmittingToday(when, nowMs)}`;
 }
 
+/** The end of a stop's label that tells it from the stop across the road, which reads badly after "To" or "From". */
+const STOP_DIRECTION_SUFFIX = /(, | \()(towards .+|drop-off only\)?)$/;
+
 function formatInlineLabel(label: string): string {
-  return label === CURRENT_LOCATION_LABEL ? label.toLowerCase() : label;
+  return label === CURRENT_LOCATION_LABEL ? label.toLowerCase() : label.replace(STOP_DIRECTION_SUFFIX, '');
 }
 
 export function formatRequestTitle({ to }: JourneyRequest): string {
