@@ -32,6 +32,11 @@ test('public transport', async ({ app, page }) => {
   await app.pressButton(/^\d+ stops/);
   await app.pressButton('Show more details');
   await captureScreen(page, 'route-detail-expanded');
+
+  await page.route('**/journeys', (route) => route.fulfill({ json: { options: [] } }));
+  await page.clock.fastForward('01:05');
+  await page.getByText(/no longer suggest/).waitFor();
+  await captureScreen(page, 'route-detail-withdrawn');
 });
 
 test('cycle', async ({ app, page }) => {
