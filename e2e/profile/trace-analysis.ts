@@ -43,14 +43,13 @@ function sumCpuTimeMs(events: TraceEvent[]): number {
 
 /** `scripts` are those of one task, in order of start time. The result has no nested script. */
 function selectAppScripts(scripts: TraceEvent[], sourceMap: SourceMap): TraceEvent[] {
+  let followsAppCall = false;
   const appScripts: TraceEvent[] = [];
-  let isApp = false;
-  for (const script of scripts.filter((child) => !scripts.some((parent) => containsEvent(parent, child)))) {
-    // Promise jobs name no function, so they are the app's if they follow a call to it or contain one.
-    if (script.name === 'RunMicrotasks')
-      isApp ||= scripts.some((call) => containsEvent(script, call) && isAppCall(call, sourceMap));
-    else isApp = isAppCall(script, sourceMap);
-    if (isApp) appScripts.push(script);
+  for (const script of scripts) {
+    if (appScripts.some((parent) => containsEvent(parent, script))) continue;
+    // Promise jobs name no function, so they belong to the call that ran before them.
+    if (script.name !== 'RunMicrotasks') followsAppCall = isAppCall(script, sourceMap);
+    if (followsAppCall) appScripts.push(script);
   }
   return appScripts;
 }

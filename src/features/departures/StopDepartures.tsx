@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { Stop } from '@/features/stops';
-import { QueryView, SkeletonRows } from '@/shared/ui';
+import { DeferredUpdates, QueryView, SkeletonRows } from '@/shared/ui';
 
 import { DepartureList } from './DepartureList';
 import { FallbackBanner } from './FallbackBanner';
@@ -20,22 +20,24 @@ export function StopDepartures({ stop, limit = 5, onDeparturePress }: StopDepart
   const stops = useMemo(() => [stop], [stop]);
   const query = useDepartures(stops, { limit });
   return (
-    <QueryView
-      query={query}
-      isPlain
-      skeleton={<SkeletonRows rowCount={limit} label="Loading departures" />}
-      failed={{ title: 'Departures unavailable' }}
-    >
-      {(departuresByStopId) => (
-        <View>
-          <FallbackBanner query={query} />
-          <DepartureList
-            departures={departuresByStopId.get(stop.id)}
-            nowMs={query.nowMs}
-            onDeparturePress={onDeparturePress}
-          />
-        </View>
-      )}
-    </QueryView>
+    <DeferredUpdates>
+      <QueryView
+        query={query}
+        isPlain
+        skeleton={<SkeletonRows rowCount={limit} label="Loading departures" />}
+        failed={{ title: 'Departures unavailable' }}
+      >
+        {(departuresByStopId) => (
+          <View>
+            <FallbackBanner query={query} />
+            <DepartureList
+              departures={departuresByStopId.get(stop.id)}
+              nowMs={query.nowMs}
+              onDeparturePress={onDeparturePress}
+            />
+          </View>
+        )}
+      </QueryView>
+    </DeferredUpdates>
   );
 }

@@ -47,7 +47,7 @@ async function mapInBatches<Item, Result>(
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (let startIndex = 0; startIndex < items.length; startIndex += ROUTE_BATCH_SIZE) {
-    if (startIndex > 0) await new Promise<void>((resolve) => setTimeout(resolve));
+    if (startIndex > 0) await new Promise<void>((resolve) => setTimeout(() => resolve()));
     const batch = items.slice(startIndex, startIndex + ROUTE_BATCH_SIZE);
     results.push(...(await Promise.all(batch.map((item, offset) => mapItem(item, startIndex + offset)))));
   }
