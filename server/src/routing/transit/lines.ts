@@ -1,6 +1,6 @@
 import { groupByKey } from '../../collections/maps.js';
 import type { CallSequence } from './call-sequences.js';
-import { getStartTime, type Run } from './runs.js';
+import { getStartTime, type DatedTrip, type Run } from './runs.js';
 
 /**
  * Runs with the same calls, none of which overtakes another: a "route" in the RAPTOR paper. The times of run `r` at
@@ -37,14 +37,12 @@ export function buildLines(runs: Run[], origin: number): Line[] {
 
 function createLine(runs: Run[], origin: number): Line {
   const { nodes, canBoard, canAlight } = runs[0].map((datedTrip) => datedTrip.calls).reduce(appendContinuation);
-  const positionCount = nodes.length;
-  const [arrivals, departures] = [
-    new Int32Array(runs.length * positionCount),
-    new Int32Array(runs.length * positionCount),
-  ];
-  const line = { nodes, canBoard, canAlight, runs, arrivals, departures };
-  runs.forEach((run, runIndex) => writeRunTimes(line, run, runIndex * positionCount, origin));
-  return line;
+  const timeCount = runs.length * nodes.length;
+  const departures = collectTimes(runs, 'departureTimes', timeCount, origin);
+  // Most buses leave each stop at the time that they arrive, and then one array holds both.
+  const hasDwell = runs.some((run) => run.some(hasDwellTime));
+  const arrivals = hasDwell ? collectTimes(runs, 'arrivalTimes', timeCount, origin) : departures;
+  return { nodes, canBoard, canAlight, runs, arrivals, departures };
 }
 
 /** The continuation is boarded as the first trip of its own run, so here it only lets passengers off. */
@@ -57,15 +55,28 @@ function appendContinuation(calls: CallSequence, continuation: CallSequence): Ca
   };
 }
 
-function writeRunTimes({ arrivals, departures }: Line, run: Run, firstIndex: number, origin: number): void {
-  let index = firstIndex;
-  for (const { origin: tripOrigin, calls, arrivalTimes, departureTimes, firstTimeIndex } of run) {
-    const offset = tripOrigin - origin;
-    for (let call = 0; call < calls.nodes.length; call++, index++) {
-      arrivals[index] = arrivalTimes[firstTimeIndex + call] + offset;
-      departures[index] = departureTimes[firstTimeIndex + call] + offset;
+function hasDwellTime({ calls, arrivalTimes, departureTimes, firstTimeIndex }: DatedTrip): boolean {
+  for (let index = firstTimeIndex; index < firstTimeIndex + calls.nodes.length; index++) {
+    if (arrivalTimes[index] !== departureTimes[index]) return true;
+  }
+  return false;
+}
+
+function collectTimes(
+  runs: Run[],
+  field: 'arrivalTimes' | 'departureTimes',
+  timeCount: number,
+  origin: number,
+): Int32Array {
+  const times = new Int32Array(timeCount);
+  let index = 0;
+  for (const run of runs) {
+    for (const { origin: tripOrigin, calls, firstTimeIndex, [field]: tripTimes } of run) {
+      const offset = tripOrigin - origin;
+      for (let call = 0; call < calls.nodes.length; call++) times[index++] = tripTimes[firstTimeIndex + call] + offset;
     }
   }
+  return times;
 }
 
 /** The search takes the first run to leave a stop, which is only the best one among runs that keep their order. */
@@ -89,13 +100,14 @@ function overtakesRun(line: Line, laterRun: number, earlierRun: number): boolean
 
 /** Returns the line as seen with time running backwards: times are negated, and boarding swaps with alighting. */
 export function reverseLine(line: Line): Line {
+  const arrivals = reverseTimes(line.departures);
   return {
     nodes: line.nodes.toReversed(),
     canBoard: line.canAlight.toReversed(),
     canAlight: line.canBoard.toReversed(),
     runs: line.runs.toReversed(),
-    arrivals: reverseTimes(line.departures),
-    departures: reverseTimes(line.arrivals),
+    arrivals,
+    departures: line.arrivals === line.departures ? arrivals : reverseTimes(line.arrivals),
   };
 }
 

@@ -21,8 +21,8 @@ export interface NetworkQuery {
 
 export type FootpathsByProfile = Record<'walk' | 'stepFree', Footpaths>;
 
-/** A week's search for the next journey fits, beside today's networks. */
-const MAX_NETWORK_COUNT = 12;
+/** Both directions of today, today step-free and one other day. A network takes about 6 MB for 5,000 trips. */
+const MAX_NETWORK_COUNT = 6;
 
 /** Networks are built for UTC days, which all have the same length. */
 export function getUtcDayStart(epochSeconds: number): number {

@@ -1,8 +1,8 @@
 import { computeDistanceM } from '../../geo/index.js';
-import { addDays, getLocalDate, getServiceDateOrigin, isServiceActive, SECONDS_PER_DAY } from './calendar.js';
-import type { ServiceDate } from './calendar.js';
+import { SECONDS_PER_DAY, type ServiceDate } from './calendar.js';
 import { applySkippedStops, type CallSequence } from './call-sequences.js';
 import type { LiveUpdates } from './live-updates.js';
+import { getServiceDay, getTimetableDayNumber, type ServiceDay } from './service-days.js';
 import { getArrivalTime, getDepartureTime, type Timetable } from './timetable.js';
 
 /** One trip on one service date, with live data applied. */
@@ -46,7 +46,7 @@ const MAX_TRIP_DAYS = 2;
 
 /** Returns the runs that are on the road at some time between `fromTime` and `toTime`. */
 export function listRuns(input: RunInput): Run[] {
-  const datedTrips = listServiceDates(input).flatMap((serviceDate) => listDatedTrips(input, serviceDate));
+  const datedTrips = listServiceDays(input).flatMap((serviceDay) => listDatedTrips(input, serviceDay));
   const continuations = findContinuations(input.timetable, datedTrips);
   return datedTrips.map((datedTrip) => {
     const run = [datedTrip];
@@ -62,30 +62,26 @@ export function hasScheduledTrip(period: Period, stopIndexes: Set<number>): bool
   const trips = timetable.patterns
     .filter((pattern) => pattern.stopIndexes.some((stopIndex) => stopIndexes.has(stopIndex)))
     .flatMap((pattern) => pattern.tripIndexes.map((tripIndex) => timetable.trips[tripIndex]));
-  return listServiceDates(period).some((serviceDate) => {
-    const origin = getServiceDateOrigin(serviceDate, timetable.timeZone);
-    return trips.some(
+  return listServiceDays(period).some(({ origin, activeServices }) =>
+    trips.some(
       (trip) =>
+        activeServices[trip.serviceIndex] &&
         origin + getDepartureTime(timetable, trip, 0) <= toTime &&
         origin + getArrivalTime(timetable, trip, timetable.patterns[trip.patternIndex].stopIndexes.length - 1) >=
-          fromTime &&
-        isServiceActive(timetable.services[trip.serviceIndex], serviceDate),
-    );
-  });
+          fromTime,
+    ),
+  );
 }
 
-/** Returns the service dates whose trips can be on the road during the period. */
-function listServiceDates({ timetable: { timeZone }, fromTime, toTime }: Period): ServiceDate[] {
-  const dates: ServiceDate[] = [];
-  let date = addDays(getLocalDate(fromTime * 1000, timeZone), -MAX_TRIP_DAYS);
-  for (; getServiceDateOrigin(date, timeZone) <= toTime; date = addDays(date, 1)) dates.push(date);
-  return dates;
+/** Returns the service days whose trips can be on the road during the period. */
+function listServiceDays({ timetable, fromTime, toTime }: Period): ServiceDay[] {
+  const firstDayNumber = getTimetableDayNumber(timetable, fromTime) - MAX_TRIP_DAYS;
+  const dayCount = getTimetableDayNumber(timetable, toTime) - firstDayNumber + 1;
+  return Array.from({ length: dayCount }, (_, index) => getServiceDay(timetable, firstDayNumber + index));
 }
 
-function listDatedTrips(input: RunInput, serviceDate: ServiceDate): DatedTrip[] {
+function listDatedTrips(input: RunInput, { date: serviceDate, origin, activeServices }: ServiceDay): DatedTrip[] {
   const { timetable, callSequences, isStepFree, fromTime, toTime } = input;
-  const origin = getServiceDateOrigin(serviceDate, timetable.timeZone);
-  const activeServices = timetable.services.map((service) => isServiceActive(service, serviceDate));
   const liveTrips = input.liveUpdates.get(serviceDate);
   const datedTrips: DatedTrip[] = [];
 
