@@ -1,9 +1,10 @@
 import { promisify } from 'node:util';
-import { deserialize, serialize } from 'node:v8';
+import { serialize } from 'node:v8';
 import { constants, gunzip, gzip } from 'node:zlib';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.js';
 import { publishNotification } from '../database/notifications.js';
+import { deserializePart } from './deserialize-part.js';
 import { REGION_FORMAT_VERSION, type RegionData, type RegionVersion } from './region.js';
 
 /** Replaces the stored region and notifies every server, all or nothing. */
@@ -53,5 +54,5 @@ export async function loadRegionData(database: Database, version: string): Promi
 async function decodePart(content: Buffer): Promise<unknown> {
   // gzip ends with the expanded size. One chunk of that size avoids a copy, and a thread pool round trip for each 16 kB.
   const expandedBytes = content.readUInt32LE(content.length - 4);
-  return deserialize(await promisify(gunzip)(content, { chunkSize: expandedBytes + constants.Z_MIN_CHUNK }));
+  return deserializePart(await promisify(gunzip)(content, { chunkSize: expandedBytes + constants.Z_MIN_CHUNK }));
 }
