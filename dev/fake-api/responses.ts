@@ -38,7 +38,14 @@ export const RESPONSES: { [Id in keyof operations]?: ResponseBody<Id> } = {
   },
   listFeedPosts: {
     posts: [
-      { id: 'post', text: 'High Street has reopened.', postedAt: formatOffset(-30), routeNumbers: [], stopIds: [] },
+      {
+        id: 'post',
+        text: 'High Street has reopened.',
+        postedAt: formatOffset(-30),
+        url: '',
+        routeNumbers: [],
+        stopIds: [],
+      },
     ],
   },
   listContacts: { contacts: [{ id: 'enquiries', group: 'Buses', name: 'Travel enquiries', phone: '0116 496 0100' }] },

@@ -20,7 +20,7 @@ export function FeedPostCard({ post, nowMs }: { post: FeedPost; nowMs: number })
   const period = formatPeriod(post, nowMs);
   const routes = post.routeNumbers.length > 0 ? formatRouteNumbers(post.routeNumbers) : undefined;
   const noticeLabel = isActiveNotice(post, nowMs) ? (routes ?? 'Stop notice') : undefined;
-  const webUrl = post.url && /^https?:\/\//i.test(post.url) ? post.url : undefined;
+  const webUrl = /^https?:\/\//i.test(post.url) ? post.url : undefined;
 
   return (
     <Card

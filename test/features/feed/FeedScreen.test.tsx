@@ -8,6 +8,7 @@ const post = {
   id: 'post',
   text: 'High Street has reopened.',
   postedAt: '2027-01-12T08:15:00Z',
+  url: '',
   routeNumbers: [],
   stopIds: [],
 };

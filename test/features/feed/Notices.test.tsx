@@ -6,7 +6,14 @@ import { stubApi } from '@test/support/stub-api';
 
 import { buildStop } from '../departures/timetable-fixture';
 
-const NOTICE = { id: 'post', text: 'Lift closed', postedAt: '2027-01-11T08:00:00Z', routeNumbers: [], stopIds: ['A'] };
+const NOTICE = {
+  id: 'post',
+  text: 'Lift closed',
+  postedAt: '2027-01-11T08:00:00Z',
+  url: '',
+  routeNumbers: [],
+  stopIds: ['A'],
+};
 
 test('a notice for a station is shown for a trip that calls at one of its platforms', async () => {
   stubApi({

@@ -1,7 +1,14 @@
 import { formatNotice, selectNotices } from '@/features/feed/notice-selection';
 
 const NOW_MS = Date.parse('2027-01-12T08:00:00Z');
-const post = { id: 'post', text: 'Stop closed', postedAt: '2027-01-11T08:00:00Z', routeNumbers: [], stopIds: [] };
+const post = {
+  id: 'post',
+  text: 'Stop closed',
+  postedAt: '2027-01-11T08:00:00Z',
+  url: '',
+  routeNumbers: [],
+  stopIds: [],
+};
 const routeFiveAtB = { ...post, routeNumbers: ['5'], stopIds: ['B'] };
 
 test.each([

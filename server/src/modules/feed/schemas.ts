@@ -15,7 +15,7 @@ export const feedPostSchema = z
     id: z.string(),
     text: z.string(),
     postedAt: dateTimeSchema,
-    url: z.string().optional(),
+    url: z.string().describe('Empty when the post has no link'),
     routeNumbers: z.array(z.string()).describe('Routes are named by number because their ids change between imports'),
     stopIds: z.array(z.string()).describe('With routeNumbers, the notice applies only to those routes at these stops'),
     ...periodFields,

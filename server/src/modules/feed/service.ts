@@ -56,7 +56,7 @@ function convertRowToPost(row: FeedPostRow): FeedPost {
     id: row.id,
     text: row.text,
     postedAt: row.postedAt.toISOString(),
-    url: row.url ?? undefined,
+    url: row.url ?? '',
     routeNumbers: row.routeNumbers,
     stopIds: row.stopIds,
     startsAt: row.startsAt?.toISOString(),
