@@ -23,12 +23,21 @@ const CONTENT_SECURITY_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** A body of a few packets arrives no sooner compressed, and setting up a compressor costs more than writing it. */
+const COMPRESSION_OPTIONS = {
+  threshold: '4kb',
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export function createApp(context: AppContext): Express {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
+  // Hashing every body is wasted on responses that may not be stored. `EncodedJson` sets an ETag where one is of use.
+  app.set('etag', false);
   app.use(createRequestLogger(context.logger));
   app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY } }));
-  app.use(compression({ level: constants.Z_BEST_SPEED, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } }));
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(createRouter(apiRoutes, context));
   app.use('/admin', createAdminRouter(context));
   app.use('/static', createStaticRouter());

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Request, Response } from 'express';
 
-/** A large JSON body that is serialised, hashed and compressed once, then sent many times. */
+/** A JSON body that clients revalidate by ETag. Keep an instance to serialise, hash and compress it only once. */
 export class EncodedJson<Value> {
   private readonly json: Buffer;
   private readonly etag: string;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EncodedJson } from '../../http/response-bodies.js';
 import { defineRoute } from '../../http/route.js';
 import { contactSchema } from './schemas.js';
 
@@ -9,7 +10,7 @@ const listContacts = defineRoute({
   summary: "The council's contacts, in the order of contacts.csv",
   access: 'public',
   response: z.object({ contacts: z.array(contactSchema) }),
-  handler: ({ context }) => ({ contacts: context.regionStore.getRegion().contacts }),
+  handler: ({ context }) => new EncodedJson({ contacts: context.regionStore.getRegion().contacts }),
 });
 
 export const contactRoutes = [listContacts];

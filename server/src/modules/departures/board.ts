@@ -36,18 +36,19 @@ interface DatedCall {
 /** Returns a stop's next departures in order of expected time, continuing onto later days. */
 export function listStopDepartures(timetable: Timetable, liveUpdates: LiveUpdates, query: BoardQuery): Departure[] {
   const { startTime, limit } = query;
-  const calls = query.boardingStopIds.flatMap((stopId) => getCalls(timetable, stopId));
+  const calls = new Array<Call>().concat(...query.boardingStopIds.map((stopId) => getCalls(timetable, stopId)));
   if (calls.length === 0) return [];
 
   const today = getTimetableDayNumber(timetable, startTime);
   const latestCallTime = calls.reduce((latest, call) => Math.max(latest, call.departureTime), 0);
   const firstDay = today - Math.ceil((latestCallTime + MAX_DEVIATION_SECONDS) / SECONDS_PER_DAY);
 
-  let board: DatedCall[] = [];
+  const board: DatedCall[] = [];
+  // Once there are `limit` candidates, no call later than all of them can be on the board.
+  let cutoffTime = Infinity;
   for (let dayNumber = firstDay; dayNumber <= today + DEPARTURE_RULES.lookaheadDays; dayNumber++) {
     const serviceDay = getServiceDay(timetable, dayNumber);
     const liveTrips = liveUpdates.get(serviceDay.date);
-    const cutoffTime = board.length === limit ? board[limit - 1].time : Infinity;
     if (!liveTrips && serviceDay.origin > cutoffTime) break;
 
     for (const call of calls) {
@@ -55,11 +56,15 @@ export function listStopDepartures(timetable: Timetable, liveUpdates: LiveUpdate
       const liveTrip = liveTrips?.get(call.tripIndex);
       const isLive = liveTrip?.stopStatuses[call.position] === 'live';
       const time = serviceDay.origin + (isLive ? liveTrip.departureTimes[call.position] : call.departureTime);
-      if (time >= startTime && time <= cutoffTime) board.push({ call, serviceDay, liveTrip, time });
+      if (time < startTime || time > cutoffTime) continue;
+      board.push({ call, serviceDay, liveTrip, time });
+      if (board.length === limit) cutoffTime = Math.max(...board.map((candidate) => candidate.time));
     }
-    board = board.sort((a, b) => a.time - b.time || compareTripIds(timetable, a.call, b.call)).slice(0, limit);
   }
-  return board.map((datedCall) => describeDeparture(timetable, query.stopId, datedCall));
+  return board
+    .sort((a, b) => a.time - b.time || compareTripIds(timetable, a.call, b.call))
+    .slice(0, limit)
+    .map((datedCall) => describeDeparture(timetable, query.stopId, datedCall));
 }
 
 /** Breaks ties in the same way as the app's offline board. */

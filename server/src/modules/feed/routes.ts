@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EncodedJson } from '../../http/response-bodies.js';
 import { defineRoute } from '../../http/route.js';
 import { feedPostInputSchema, feedPostSchema, postIdSchema } from './schemas.js';
 import { listPosts, savePost, withdrawPost } from './service.js';
@@ -10,7 +11,7 @@ const listPostsRoute = defineRoute({
   summary: 'The latest 50 posts and every notice that has not ended, newest first',
   access: 'public',
   response: z.object({ posts: z.array(feedPostSchema) }),
-  handler: async ({ context }) => ({ posts: await listPosts(context) }),
+  handler: async ({ context }) => new EncodedJson({ posts: await listPosts(context) }),
 });
 
 const savePostRoute = defineRoute({

@@ -42,8 +42,17 @@ export function getServiceDateOrigin(serviceDate: ServiceDate, timeZone: string)
   return DateTime.fromISO(`${serviceDate}T12:00`, { zone: timeZone }).toSeconds() - SECONDS_PER_DAY / 2;
 }
 
+/** ISO 8601 in UTC, to the whole second. */
 export function formatInstant(epochSeconds: number): string {
-  return new Date(epochSeconds * 1000).toISOString();
+  // A response holds hundreds of instants, and this takes a fraction of the time of Date's toISOString.
+  const date = new Date(epochSeconds * 1000);
+  const day = `${date.getUTCFullYear()}-${padDigits(date.getUTCMonth() + 1)}-${padDigits(date.getUTCDate())}`;
+  const time = `${padDigits(date.getUTCHours())}:${padDigits(date.getUTCMinutes())}:${padDigits(date.getUTCSeconds())}`;
+  return `${day}T${time}.000Z`;
+}
+
+function padDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
 }
 
 export function isServiceActive(service: Service, serviceDate: ServiceDate): boolean {

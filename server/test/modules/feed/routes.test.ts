@@ -74,3 +74,9 @@ test("refuses a traveller's token", async () => {
 
   expect((await traveller.post('/ingest/feed-posts', { text: 'Hello' })).status).toBe(401);
 });
+
+test('answers 304 while the feed is unchanged', async () => {
+  const { headers } = await server.api.get('/feed');
+
+  expect((await server.api.get('/feed').set('If-None-Match', headers.etag)).status).toBe(304);
+});
