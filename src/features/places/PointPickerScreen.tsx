@@ -30,6 +30,13 @@ export function PointPickerScreen({ route }: ScreenProps<'PointPicker'>) {
   const mapRef = useRef<MapViewHandle>(null);
   const [initialCamera] = useState({ center: initialCenter ?? position ?? region.center, zoom: INITIAL_ZOOM });
   const [{ lat, lon }, setCenter] = useState<Coordinate>(initialCamera.center);
+  // MapView applies its camera again when it is resized, which would undo the traveller's choice.
+  const [hasMoved, setHasMoved] = useState(false);
+
+  function movePin(center: Coordinate) {
+    setHasMoved(true);
+    mapRef.current?.moveCamera({ center });
+  }
 
   const isInside = containsCoordinate(region.coverage, { lat, lon });
   const { data: nearestPlace, isLoading } = useQuery({
@@ -47,12 +54,13 @@ export function PointPickerScreen({ route }: ScreenProps<'PointPicker'>) {
       <MapView
         ref={mapRef}
         accessibilityLabel="Map with a pin at its centre"
-        camera={initialCamera}
+        camera={hasMoved ? undefined : initialCamera}
         padding={{ bottom: RADII.sheet }}
         userPosition={position}
-        controls={<LocateButton onLocate={(center) => mapRef.current?.moveCamera({ center })} />}
+        controls={<LocateButton onLocate={movePin} />}
         onCenterChange={setCenter}
-        onPress={(center) => mapRef.current?.moveCamera({ center })}
+        onPress={movePin}
+        onUserPan={() => setHasMoved(true)}
       >
         <MapCenterPin />
       </MapView>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform, OUTSIDE_POSITION } from '@test/fakes/fake-platform';
-import { panMap } from '@test/fakes/FakeMapView';
+import { getMapProps, panMap } from '@test/fakes/FakeMapView';
 import { advanceTime } from '@test/support/clock';
 import { pressButton } from '@test/support/interactions';
 import { renderScreen } from '@test/support/render-screen';
@@ -115,5 +115,20 @@ describe('on the map', () => {
     panMap(OUTSIDE_POSITION);
 
     expect(screen.getByRole('button', { name: 'Use this point' })).toBeDisabled();
+  });
+
+  test('a resized map keeps the pin where it was moved to', async () => {
+    stubApi({ 'GET /places/reverse': { places: [] } });
+    await openSearch();
+    await pressButton('Choose on the map');
+    panMap(STATION_ROAD);
+    const { cameraMove } = getMapProps();
+
+    fireEvent(screen.getByLabelText('Map with a pin at its centre'), 'layout', {
+      nativeEvent: { layout: { width: 844, height: 200 } },
+    });
+    await advanceTime(0);
+
+    expect(getMapProps().cameraMove).toBe(cameraMove);
   });
 });
